@@ -1,0 +1,88 @@
+const { defineConfig } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+const globals = require('globals');
+
+const APP_CODE = ['app/**', 'components/**', 'lib/**'].map((folder) => `${folder}/*.{ts,tsx}`);
+const TESTS = ['tests/**', 'e2e/**'];
+
+const ban = (selector, message) => ({ selector, message });
+
+const hermesGaps = [
+  ban(
+    'MemberExpression[property.name=/^(toSorted|groupBy)$/], Identifier[name="structuredClone"]',
+    'Hermes lacks this.',
+  ),
+  ban(
+    'Identifier[name="Intl"], MemberExpression[property.name=/^toLocale/]',
+    'Intl differs between phones: use lib/tamil and the zone table.',
+  ),
+  ban(
+    'MemberExpression[property.name=/^[gs]et(Hours|Minutes|Day|Date|Month|FullYear)$/]',
+    'Hermes keeps a stale zone and wrong old offsets: use the zone table.',
+  ),
+];
+const pushCalls = ban(
+  'Identifier[name=/PushToken|AutoServerRegistration|subscribeToTopic/]',
+  'This would contact a push server.',
+);
+const looseColours = ban(
+  'Literal[value=/^(#[0-9a-fA-F]{3,8}|rgba?\\(.*)$/]',
+  'Colours belong in lib/theme/palette.ts.',
+);
+const looseTamil = ban(
+  ':matches(Literal, JSXText)[value=/[\\u0B80-\\u0BFF]/], TemplateElement[value.raw=/[\\u0B80-\\u0BFF]/]',
+  'Tamil text belongs in lib/tamil.',
+);
+const clockReads = ban(
+  'MemberExpression[object.name="Date"][property.name="now"], NewExpression[callee.name="Date"][arguments.length=0]',
+  'The almanac is pure: take the instant as an argument.',
+);
+
+const syntaxRules = (files, ...bans) => ({
+  files,
+  rules: { 'no-restricted-syntax': ['error', ...hermesGaps, pushCalls, ...bans] },
+});
+
+const importRules = (files, ...patterns) => ({
+  files,
+  rules: {
+    'no-restricted-imports': [
+      'error',
+      {
+        paths: [
+          'expo-constants',
+          'expo-linking',
+          { name: '@expo/vector-icons', message: 'Import one icon set by its subpath.' },
+          { name: 'date-fns', message: 'Import one function by its subpath.' },
+          { name: 'react-native', importNames: ['Alert'], message: 'Use components/ui.' },
+        ],
+        patterns: ['**/server/*', '**/scripts/*', '**/tests/*', ...patterns],
+      },
+    ],
+  },
+});
+
+const UPPER_FLOORS = ['@/app/*', '**/components/*'];
+
+module.exports = defineConfig([
+  { ignores: ['dist/', '.expo/', 'android/', 'ios/', 'test-results/'] },
+  expo,
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+    },
+  },
+  { files: ['**/*.{js,mjs}'], languageOptions: { globals: globals.node } },
+  { files: TESTS, languageOptions: { globals: globals.jest } },
+  syntaxRules(APP_CODE, looseColours, looseTamil),
+  syntaxRules(['lib/tamil/**/*.ts'], looseColours),
+  syntaxRules(['lib/theme/palette.ts'], looseTamil),
+  syntaxRules(['lib/almanac/**/*.ts'], looseColours, looseTamil, clockReads),
+  importRules(['app/**/*.tsx']),
+  importRules(['components/**/*.{ts,tsx}'], '@/app/*'),
+  importRules(['lib/**/*.{ts,tsx}'], ...UPPER_FLOORS),
+  importRules(['lib/almanac/**/*.ts'], ...UPPER_FLOORS, '@/*', '../*', 'react*', 'expo*'),
+]);
