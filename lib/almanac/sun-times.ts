@@ -1,0 +1,88 @@
+import { DEG2RAD } from 'astronomy-engine';
+
+import { ARCSEC_DEG, wrapDegrees } from './angles';
+import { DAY_MS, MINUTE_MS, shiftDate } from './civil-date';
+import { findZero, type Curve } from './curves';
+import { trackSunFrom, type SunTrack } from './sun-track';
+import { assertAlmanacDate } from './year-range';
+import { instantOfWallTime } from './zones';
+
+/** Degrees, with north and east positive. */
+export type Site = { lat: number; lng: number; tzId: string };
+
+export type SunTimes = { sunrise: number | null; sunset: number | null };
+
+const REFRACTION_DEG = 34 / 60;
+const RADIUS_AT_1_AU_DEG = 959.64 * ARCSEC_DEG;
+const PARALLAX_AT_1_AU_DEG = 8.79 * ARCSEC_DEG;
+
+/** Positive while the upper limb shows above a sea-level horizon. */
+function limbHeight(sun: SunTrack, { lat, lng }: Site): Curve {
+  const horizon = -REFRACTION_DEG - (RADIUS_AT_1_AU_DEG - PARALLAX_AT_1_AU_DEG) / sun.distanceAu;
+  const sinHorizon = Math.sin(horizon * DEG2RAD);
+  const sinLat = Math.sin(lat * DEG2RAD);
+  const cosLat = Math.cos(lat * DEG2RAD);
+  return (instant) => {
+    const declination = sun.declination(instant) * DEG2RAD;
+    const hourAngle = ((sun.greenwichHourAngle(instant) + lng) % 360) * DEG2RAD;
+    return (
+      sinLat * Math.sin(declination) +
+      cosLat * Math.cos(declination) * Math.cos(hourAngle) -
+      sinHorizon
+    );
+  };
+}
+
+/** The next solar noon or midnight, at least a minute away so that a search always advances. */
+function nextCulmination(sun: SunTrack, site: Site, after: number): number {
+  const from = after + MINUTE_MS;
+  const degreesLeft = 180 - (wrapDegrees(sun.greenwichHourAngle(from) + site.lng) % 180);
+  return from + (degreesLeft / 360) * DAY_MS;
+}
+
+// Between two culminations the Sun only climbs or only sinks, so each stretch holds at most one
+// crossing, and a polar day of a few minutes is not stepped over.
+function firstCrossing(
+  kind: 'rise' | 'set',
+  sun: SunTrack,
+  site: Site,
+  from: number,
+  until: number,
+): number | null {
+  const height = limbHeight(sun, site);
+  const hasCrossed = (instant: number): boolean => height(instant) > 0 === (kind === 'rise');
+  for (let start = from; start < until;) {
+    const end = Math.min(nextCulmination(sun, site, start), until);
+    if (hasCrossed(end) && !hasCrossed(start)) return findZero(height, start, end);
+    start = end;
+  }
+  return null;
+}
+
+export function localMidnightOf(date: string, tzId: string): number {
+  return instantOfWallTime(`${date}T00:00`, tzId);
+}
+
+/** Sunrise and sunset on a track that covers the date, such as one from the day before. */
+export function sunTimesOnTrack(sun: SunTrack, date: string, site: Site): SunTimes {
+  if (!(Math.abs(site.lat) <= 90 && Math.abs(site.lng) <= 180)) {
+    throw new RangeError(`Latitude ${site.lat}, longitude ${site.lng} is not a place on Earth`);
+  }
+  const start = localMidnightOf(date, site.tzId);
+  const end = localMidnightOf(shiftDate(date, 1), site.tzId);
+  const sunrise = firstCrossing('rise', sun, site, start, end);
+  const sunset =
+    sunrise === null
+      ? firstCrossing('set', sun, site, start, end)
+      : firstCrossing('set', sun, site, sunrise, sunrise + DAY_MS);
+  return { sunrise, sunset };
+}
+
+/**
+ * The date's first sunrise, and the sunset that follows it, which can fall after midnight. With no
+ * sunrise, the sunset is the date's first. Either is null when it does not happen.
+ */
+export function sunTimesOn(date: string, site: Site): SunTimes {
+  assertAlmanacDate(date);
+  return sunTimesOnTrack(trackSunFrom(localMidnightOf(date, site.tzId)), date, site);
+}

@@ -1,0 +1,23 @@
+import { datePartsOf, HOUR_MS } from './civil-date';
+
+export const FIRST_ALMANAC_YEAR = 1900;
+export const LAST_ALMANAC_YEAR = 2060;
+
+// The years begin in the zone furthest east, and end in the one furthest west.
+const FIRST_INSTANT = Date.UTC(FIRST_ALMANAC_YEAR, 0, 1) - 14 * HOUR_MS;
+const END_INSTANT = Date.UTC(LAST_ALMANAC_YEAR + 1, 0, 1) + 12 * HOUR_MS;
+
+function outOfRange(what: string): RangeError {
+  return new RangeError(
+    `${what} is outside the almanac's years, ${FIRST_ALMANAC_YEAR} to ${LAST_ALMANAC_YEAR}`,
+  );
+}
+
+export function assertAlmanacDate(date: string): void {
+  const { year } = datePartsOf(date);
+  if (year < FIRST_ALMANAC_YEAR || year > LAST_ALMANAC_YEAR) throw outOfRange(date);
+}
+
+export function assertAlmanacInstant(instant: number): void {
+  if (!(instant >= FIRST_INSTANT && instant < END_INSTANT)) throw outOfRange(`Instant ${instant}`);
+}
