@@ -1,8 +1,22 @@
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
+const config = getDefaultConfig(__dirname);
+const palanUrl = process.env.EXPO_PUBLIC_PALAN_URL?.trim() ?? '';
+
+// A release has the address written into it, so a cache made with another must not be reused.
+if (process.env.NODE_ENV !== 'development') config.cacheVersion += `:${palanUrl}`;
+
+// Every release bundle passes through here, whether Expo, Gradle or Xcode asked for it.
+config.resolver.resolveRequest = (context, moduleName, platform) => {
+  const isPhoneRelease = !context.dev && (platform === 'ios' || platform === 'android');
+  if (isPhoneRelease && !/^https?:\/\/\S+$/i.test(palanUrl)) {
+    throw new Error(
+      'A phone release needs EXPO_PUBLIC_PALAN_URL: the https address that serves palan/. See docs/palan-feed.md.',
+    );
+  }
+  return context.resolveRequest(context, moduleName, platform);
+};
+
 // NativeWind's rem is 14 on phones and 16 in a browser; one value keeps both alike.
-module.exports = withNativeWind(getDefaultConfig(__dirname), {
-  input: './global.css',
-  inlineRem: 16,
-});
+module.exports = withNativeWind(config, { input: './global.css', inlineRem: 16 });

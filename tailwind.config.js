@@ -1,4 +1,10 @@
+const { spacing } = require('tailwindcss/defaultTheme');
+
 const { palettes } = require('./lib/theme/palette');
+
+const mapValues = (object, change) =>
+  Object.fromEntries(Object.entries(object).map(([key, value]) => [key, change(value, key)]));
+const rem = (points) => `${points / 16}rem`;
 
 module.exports = {
   content: ['./app/**/*.tsx', './components/**/*.{ts,tsx}'],
@@ -7,11 +13,23 @@ module.exports = {
   theme: {
     colors: {
       transparent: 'transparent',
-      ...Object.fromEntries(Object.keys(palettes.light).map((name) => [name, `var(--${name})`])),
+      ...mapValues(palettes.light, (_, name) => `var(--${name})`),
     },
     fontFamily: {
       regular: ['NotoSansTamil_400Regular'],
       strong: ['NotoSansTamil_600SemiBold'],
     },
+    // Size and line height. Tamil vowel signs need about 1.55.
+    fontSize: {
+      tab: ['11px', '18px'],
+      ...mapValues(
+        { caption: [13, 20], body: [15, 24], heading: [17, 26], title: [19, 30], hero: [30, 44] },
+        (sizes) => sizes.map(rem),
+      ),
+    },
+    // Only text is in rem, so a browser's text size acts as a phone's does.
+    spacing: mapValues(spacing, (size) =>
+      size.endsWith('rem') ? `${parseFloat(size) * 16}px` : size,
+    ),
   },
 };

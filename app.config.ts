@@ -1,0 +1,66 @@
+// Lets this file import the project's TypeScript.
+import 'tsx/cjs';
+
+import type { ExpoConfig } from 'expo/config';
+
+import { APP_ID } from './lib/device/app-id';
+import { appName } from './lib/tamil/common';
+import { palettes } from './lib/theme/palette';
+import { version } from './package.json';
+import { withNoPush } from './plugins/with-no-push';
+import { withReminderReceiver } from './plugins/with-reminder-receiver';
+
+const { page, hero } = palettes.light;
+
+// The template and the libraries ask for these by default.
+const UNUSED_ANDROID_PERMISSIONS = [
+  'android.permission.ACCESS_BACKGROUND_LOCATION',
+  'android.permission.ACCESS_FINE_LOCATION',
+  'android.permission.ACCESS_MEDIA_LOCATION',
+  'android.permission.ACTIVITY_RECOGNITION',
+  'android.permission.CAMERA',
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.READ_MEDIA_AUDIO',
+  'android.permission.READ_MEDIA_IMAGES',
+  'android.permission.READ_MEDIA_VIDEO',
+  'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
+  'android.permission.RECORD_AUDIO',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'com.google.android.c2dm.permission.RECEIVE',
+];
+
+const config: ExpoConfig = {
+  name: appName,
+  slug: 'tamil-culture-astrology',
+  scheme: 'tamilastrology',
+  version,
+  icon: './assets/brand/icon.png',
+  userInterfaceStyle: 'light',
+  backgroundColor: page,
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    infoPlist: { CFBundleDevelopmentRegion: 'ta' },
+  },
+  android: {
+    package: APP_ID,
+    allowBackup: false,
+    adaptiveIcon: { foregroundImage: './assets/brand/adaptive-icon.png', backgroundColor: hero },
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+    blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
+  },
+  web: { output: 'single', lang: 'ta', favicon: './assets/brand/favicon.png' },
+  plugins: [
+    ['expo-router', { sitemap: false }],
+    [
+      'expo-splash-screen',
+      { image: './assets/brand/mark.png', imageWidth: 128, backgroundColor: page },
+    ],
+    ['expo-notifications', { icon: './assets/brand/notification-icon.png', color: hero }],
+    'expo-background-task',
+    // Without scenes, an app built with Xcode 27 crashes at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+  ],
+};
+
+export default withReminderReceiver(withNoPush(config));

@@ -1,0 +1,15 @@
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+
+import { usePalette } from '@/components/ui/ThemeScope';
+
+/** The bar itself is in the app's frame, so that it shows on every screen. */
+export default function MainTabs(): ReactElement {
+  const { page } = usePalette();
+  return (
+    <Tabs
+      tabBar={() => null}
+      screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: page } }}
+    />
+  );
+}

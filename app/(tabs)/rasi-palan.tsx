@@ -1,0 +1,1 @@
+export { RasiPalanScreen as default } from '@/components/palan/RasiPalanScreen';

@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+
+import { ReminderRow } from '@/components/reminder/ReminderRow';
+import { AboutCard } from '@/components/settings/AboutCard';
+import { Page } from '@/components/shell/Page';
+import { Card } from '@/components/ui/Card';
+import { screenNames } from '@/lib/tamil/navigation';
+
+export default function SettingsRoute(): ReactElement {
+  return (
+    <Page title={screenNames.settings}>
+      <Card>
+        <ReminderRow />
+      </Card>
+      <AboutCard />
+    </Page>
+  );
+}

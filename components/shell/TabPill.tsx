@@ -1,0 +1,56 @@
+import { clsx } from 'clsx';
+import { usePathname } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { usePalette } from '@/components/ui/ThemeScope';
+import { navigationText } from '@/lib/tamil/navigation';
+
+import { TABS } from './destinations';
+import { openTab } from './open-tab';
+
+/** It overlaps the page by a fixed amount, so the page's clearance holds whatever the pill's height. */
+export function TabPill(): ReactElement {
+  const section = `/${usePathname().split('/')[1]}`;
+  const activeHref = TABS.some((tab) => tab.href === section) ? section : '/more';
+  const { bottom } = useSafeAreaInsets();
+  const { shadow } = usePalette();
+
+  return (
+    <View role="navigation" className="-mt-7 px-2" style={{ paddingBottom: Math.max(bottom, 8) }}>
+      <View
+        role="tablist"
+        accessibilityLabel={navigationText.barLabel}
+        className="w-full max-w-[560px] flex-row self-center rounded-[24px] border border-rule bg-card p-1"
+        style={{ boxShadow: `0 6px 16px ${shadow}` }}
+      >
+        {TABS.map(({ href, label, icon }) => {
+          const isActive = href === activeHref;
+          const colour = isActive ? 'saffron-ink' : 'quiet';
+          return (
+            <Pressable
+              key={href}
+              role="tab"
+              aria-selected={isActive}
+              accessibilityLabel={label}
+              onPress={() => openTab(href)}
+              className={clsx(
+                'min-h-[52px] min-w-11 grow items-center justify-center rounded-[20px] active:opacity-70',
+                isActive && 'bg-saffron-wash',
+              )}
+            >
+              <Icon name={icon} colour={colour} />
+              {/* Five Tamil labels fill a small phone; like the system's tab bars, they keep their size. */}
+              <Text size="tab" strong colour={colour} allowFontScaling={false}>
+                {label}
+              </Text>
+            </Pressable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,7 @@
+import { router } from 'expo-router';
+
+/** Closes any screens that lie over the tabs first, so that they never pile up. */
+export function openTab(href: string): void {
+  if (router.canDismiss()) router.dismissAll();
+  router.navigate(href);
+}

@@ -1,0 +1,28 @@
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+
+import { onEveryMinute } from '@/lib/device/clock';
+import { registerBackgroundFetch } from '@/lib/palan/background-fetch';
+import { useAppDispatch } from '@/lib/store/hooks';
+import { appLaunched, appResumed, minutePassed } from '@/lib/store/lifecycle';
+
+/** Tells the store of the launch, each return to the front and each minute. True once storage is read. */
+export function useAppLifecycle(): boolean {
+  const dispatch = useAppDispatch();
+  const [isLoaded, setIsLoaded] = useState(false);
+
+  useEffect(() => {
+    void dispatch(appLaunched()).then(() => setIsLoaded(true));
+    void registerBackgroundFetch();
+    const stopTicking = onEveryMinute(() => dispatch(minutePassed()));
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') void dispatch(appResumed());
+    });
+    return () => {
+      stopTicking();
+      subscription.remove();
+    };
+  }, [dispatch]);
+
+  return isLoaded;
+}

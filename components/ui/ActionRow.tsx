@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { Pressable, View, type PressableProps } from 'react-native';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+type Props = Omit<PressableProps, 'children'> & { icon: IconName; label: string; detail?: string };
+
+/** A row of a card that leads somewhere. Its top rule slips under the card's edge when it comes first. */
+export function ActionRow({ icon, label, detail, ...props }: Props): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      accessibilityLabel={detail ? `${label}, ${detail}` : label}
+      {...props}
+      className="-mt-px min-h-14 flex-row items-center gap-3 border-t border-rule px-4 py-3 active:bg-inset"
+    >
+      <Icon name={icon} />
+      <View className="flex-1">
+        <Text strong>{label}</Text>
+        {detail !== undefined && (
+          <Text size="caption" colour="quiet">
+            {detail}
+          </Text>
+        )}
+      </View>
+      <Icon name="chevron-forward" size={18} colour="quiet" />
+    </Pressable>
+  );
+}

@@ -1,0 +1,20 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { PropsWithChildren, ReactElement } from 'react';
+
+import { usePalette } from './ThemeScope';
+
+/** The one fact that a screen is about, on deep teal. Its text is `on-hero` or `on-hero-warm`. */
+export function Hero({ testID, children }: PropsWithChildren<{ testID?: string }>): ReactElement {
+  const palette = usePalette();
+  return (
+    <LinearGradient
+      testID={testID}
+      colors={[palette.hero, palette['hero-deep']]}
+      start={{ x: 0, y: 0 }}
+      end={{ x: 1, y: 1 }}
+      style={{ backgroundColor: palette.hero, borderRadius: 16, padding: 20, gap: 2 }}
+    >
+      {children}
+    </LinearGradient>
+  );
+}

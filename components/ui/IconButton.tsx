@@ -1,0 +1,30 @@
+import { clsx } from 'clsx';
+import type { ReactElement } from 'react';
+import { Pressable, type PressableProps } from 'react-native';
+
+import type { ColourName } from '@/lib/theme/palette';
+
+import { Icon, type IconName } from './Icon';
+
+type Props = Omit<PressableProps, 'children'> & {
+  label: string;
+  icon: IconName;
+  colour?: ColourName;
+};
+
+export function IconButton({ label, icon, colour, className, ...props }: Props): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      accessibilityLabel={label}
+      {...props}
+      className={clsx(
+        'h-12 w-12 items-center justify-center rounded-lg active:opacity-60',
+        props.disabled && 'opacity-40',
+        className,
+      )}
+    >
+      <Icon name={icon} size={24} colour={colour} />
+    </Pressable>
+  );
+}

@@ -1,0 +1,37 @@
+import { clsx } from 'clsx';
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps } from 'react-native';
+
+import type { ColourName } from '@/lib/theme/palette';
+
+import { usePalette } from './ThemeScope';
+
+const SIZES = {
+  tab: 'text-tab',
+  caption: 'text-caption',
+  body: 'text-body',
+  heading: 'text-heading',
+  title: 'text-title',
+  hero: 'text-hero',
+};
+
+type Props = TextProps & { size?: keyof typeof SIZES; colour?: ColourName; strong?: boolean };
+
+/** All text goes through here: a system font may lack Tamil. */
+export function Text({
+  size = 'body',
+  colour = 'ink',
+  strong = false,
+  className,
+  style,
+  ...props
+}: Props): ReactElement {
+  const palette = usePalette();
+  return (
+    <NativeText
+      {...props}
+      className={clsx(SIZES[size], strong ? 'font-strong' : 'font-regular', className)}
+      style={[{ color: palette[colour] }, style]}
+    />
+  );
+}

@@ -1,0 +1,2 @@
+import './lib/palan/background-fetch';
+import 'expo-router/entry';

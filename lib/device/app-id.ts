@@ -1,0 +1,2 @@
+/** The Android package and the iOS bundle identifier. */
+export const APP_ID = 'org.tamilcultureastrology.app';

@@ -1,0 +1,2 @@
+/** A closed page cannot fetch. */
+export async function registerBackgroundFetch(): Promise<void> {}

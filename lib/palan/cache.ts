@@ -1,0 +1,12 @@
+import * as v from 'valibot';
+
+import { storedValue } from '@/lib/store/stored-value';
+
+import { palanFeedSchema, type PalanFeed } from './feed-schema';
+
+export type CachedPalan = PalanFeed & { fetchedAt: number };
+
+export const palanCache = storedValue<CachedPalan>(
+  'palan',
+  v.intersect([palanFeedSchema, v.object({ fetchedAt: v.number() })]),
+);

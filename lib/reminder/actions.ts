@@ -1,0 +1,42 @@
+import { setPreference } from '@/lib/store/preferences';
+import { toggleMoved } from '@/lib/store/reminder';
+import type { AppThunk } from '@/lib/store/store';
+
+import { alignReminder } from './align';
+
+/** "On" is stored only once the system has accepted it; "off" is stored at once. */
+export function switchReminder(on: boolean): AppThunk<Promise<void>> {
+  return (dispatch) => {
+    dispatch(toggleMoved(on));
+    if (!on) void dispatch(setPreference('reminderOn', false));
+    return dispatch(alignReminder());
+  };
+}
+
+export function chooseRasi(rasi: number): AppThunk<Promise<void>> {
+  return (dispatch) => {
+    void dispatch(setPreference('selectedRasi', rasi));
+    return dispatch(alignReminder());
+  };
+}
+
+/** Stored, because a phone short of memory may close the app while its settings are open. */
+export function turnOnWhenAllowed(): AppThunk<Promise<void>> {
+  return (dispatch) => dispatch(setPreference('reminderOn', true));
+}
+
+/** Resolves to whether it was sent. The system accepts what it will not show, so check first. */
+export function sendTestReminder(): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState, { scheduler }) => {
+    try {
+      if ((await scheduler.currentPermission()) !== 'granted') {
+        await dispatch(alignReminder());
+        return false;
+      }
+      await scheduler.showNow(getState().preferences.selectedRasi);
+      return true;
+    } catch {
+      return false;
+    }
+  };
+}

@@ -1,0 +1,75 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import * as v from 'valibot';
+
+import type { ThemeName } from '@/lib/theme/palette';
+
+import { readReported, saveOrReport } from './storage-health';
+import type { AppThunk } from './store';
+import { storedValue, type StoredValue } from './stored-value';
+
+type Preferences = {
+  selectedRasi: number | null;
+  /** What the user wants. Whether the system will show it is in the reminder slice. */
+  reminderOn: boolean;
+  theme: ThemeName;
+};
+type PreferenceName = keyof Preferences;
+
+const defaults: Preferences = { selectedRasi: null, reminderOn: false, theme: 'light' };
+
+// One key each, so that saving one choice never writes a default over another.
+const stored: { [Name in PreferenceName]: StoredValue<Preferences[Name]> } = {
+  selectedRasi: storedValue(
+    'preference/selectedRasi',
+    v.nullable(v.pipe(v.number(), v.integer(), v.minValue(1), v.maxValue(12))),
+  ),
+  reminderOn: storedValue('preference/reminderOn', v.boolean()),
+  theme: storedValue('preference/theme', v.picklist(['light', 'dark'])),
+};
+
+type PreferencesState = Preferences & {
+  /** Those read from storage or chosen since launch. The rest only stand in for an unknown value. */
+  known: Partial<Record<PreferenceName, true>>;
+};
+
+const initialState: PreferencesState = { ...defaults, known: {} };
+
+export const preferencesSlice = createSlice({
+  name: 'preferences',
+  initialState,
+  reducers: {
+    preferenceKnown(state, { payload }: PayloadAction<{ name: PreferenceName; value: unknown }>) {
+      Object.assign(state, { [payload.name]: payload.value });
+      state.known[payload.name] = true;
+    },
+  },
+});
+
+const { preferenceKnown } = preferencesSlice.actions;
+
+/** Reads each preference that is not yet known, so it also serves as the retry. */
+export function loadPreferences(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const isUnknown = (name: PreferenceName): boolean => !getState().preferences.known[name];
+    const names = (Object.keys(stored) as PreferenceName[]).filter(isUnknown);
+    await Promise.all(
+      names.map(async (name) => {
+        const { data, fault } = await stored[name].read();
+        if (!isUnknown(name)) return;
+        dispatch(readReported({ name: stored[name].name, fault }));
+        if (fault === null) dispatch(preferenceKnown({ name, value: data ?? defaults[name] }));
+      }),
+    );
+  };
+}
+
+export function setPreference<Name extends PreferenceName>(
+  name: Name,
+  value: Preferences[Name],
+): AppThunk<Promise<void>> {
+  return (dispatch) => {
+    dispatch(preferenceKnown({ name, value }));
+    dispatch(readReported({ name: stored[name].name, fault: null }));
+    return dispatch(saveOrReport(stored[name].name, () => stored[name].write(value)));
+  };
+}

@@ -1,0 +1,58 @@
+import {
+  combineSlices,
+  configureStore,
+  type Store,
+  type ThunkAction,
+  type ThunkDispatch,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import pLimit, { type LimitFunction } from 'p-limit';
+
+import type { ReminderScheduler } from '@/lib/reminder/scheduler';
+
+import { clockSlice } from './clock';
+import { palanSlice } from './palan';
+import { preferencesSlice } from './preferences';
+import { reminderSlice } from './reminder';
+import { storageHealthSlice } from './storage-health';
+
+const reducer = combineSlices(
+  clockSlice,
+  palanSlice,
+  preferencesSlice,
+  reminderSlice,
+  storageHealthSlice,
+);
+
+type Services = {
+  scheduler: ReminderScheduler;
+  reminderQueue: LimitFunction;
+  writeQueue: LimitFunction;
+  latestWrites: Map<string, () => Promise<void>>;
+  failedWrites: Set<string>;
+};
+
+export type AppState = ReturnType<typeof reducer>;
+export type AppDispatch = ThunkDispatch<AppState, Services, UnknownAction>;
+export type AppThunk<Result> = ThunkAction<Result, AppState, Services, UnknownAction>;
+export type AppStore = Store<AppState> & { dispatch: AppDispatch };
+
+export function createAppStore(scheduler: ReminderScheduler): AppStore {
+  const services: Services = {
+    scheduler,
+    reminderQueue: pLimit(1),
+    writeQueue: pLimit(1),
+    latestWrites: new Map(),
+    failedWrites: new Set(),
+  };
+  return configureStore({
+    reducer,
+    middleware: (withDefaults) =>
+      // Both checks walk every saved record on every action.
+      withDefaults({
+        thunk: { extraArgument: services },
+        immutableCheck: false,
+        serializableCheck: false,
+      }),
+  });
+}

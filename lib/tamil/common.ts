@@ -1,0 +1,17 @@
+export const commonText = {
+  brand: { first: 'தமிழ்', second: 'ஜோதிடம்' },
+  back: 'பின் செல்க',
+  close: 'மூடுக',
+  cancel: 'வேண்டாம்',
+  retry: 'மீண்டும் முயல்க',
+  loading: 'சற்றுப் பொறுங்கள்…',
+  goHome: 'முகப்புக்குச் செல்க',
+  openSystemSettings: 'கைப்பேசி அமைப்புகளைத் திறக்க',
+  systemSettingsFailed:
+    'அந்தப் பக்கத்தைத் திறக்க முடியவில்லை. கைப்பேசியின் அமைப்புகளில் இந்தச் செயலியைத் தேடித் திறங்கள்.',
+  crashTitle: 'எதிர்பாராத பிழை ஏற்பட்டது',
+  crashBody: 'நீங்கள் சேமித்த விவரங்கள் அப்படியே உள்ளன. மீண்டும் முயன்று பாருங்கள்.',
+  missingPage: 'இப்படி ஒரு பக்கம் இல்லை',
+};
+
+export const appName = `${commonText.brand.first} ${commonText.brand.second}`;

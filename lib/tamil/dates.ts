@@ -1,0 +1,40 @@
+import { datePartsOf, weekdayOf } from '../almanac/civil-date';
+
+export const GREGORIAN_MONTHS = [
+  'ஜனவரி',
+  'பிப்ரவரி',
+  'மார்ச்',
+  'ஏப்ரல்',
+  'மே',
+  'ஜூன்',
+  'ஜூலை',
+  'ஆகஸ்ட்',
+  'செப்டம்பர்',
+  'அக்டோபர்',
+  'நவம்பர்',
+  'டிசம்பர்',
+];
+
+const WEEKDAYS = [
+  'ஞாயிற்றுக்கிழமை',
+  'திங்கட்கிழமை',
+  'செவ்வாய்க்கிழமை',
+  'புதன்கிழமை',
+  'வியாழக்கிழமை',
+  'வெள்ளிக்கிழமை',
+  'சனிக்கிழமை',
+];
+
+/** '2027-01-06' → '6 ஜனவரி 2027' */
+export function dateInTamil(date: string): string {
+  const { year, month, day } = datePartsOf(date);
+  return `${day} ${GREGORIAN_MONTHS[month - 1]} ${year}`;
+}
+
+export function weekdayInTamil(date: string): string {
+  return WEEKDAYS[weekdayOf(date)];
+}
+
+export function dateWithWeekday(date: string): string {
+  return `${dateInTamil(date)}, ${weekdayInTamil(date)}`;
+}

@@ -1,0 +1,14 @@
+// Bundling for the phones catches imports that only the web accepts.
+import assert from 'node:assert/strict';
+
+import { runExpo } from './run-expo';
+
+const ARGS = 'export -p ios -p android --no-bytecode --output-dir .expo/phone-bundles'.split(' ');
+
+const refused = runExpo(ARGS, { EXPO_PUBLIC_PALAN_URL: '' }, 'pipe');
+assert.notEqual(refused.status, 0, 'A phone release was built with no palan address.');
+assert.match(refused.stderr, /needs EXPO_PUBLIC_PALAN_URL/);
+
+const built = runExpo(ARGS, { EXPO_PUBLIC_PALAN_URL: 'https://palan.example' }, 'pipe');
+assert.equal(built.status, 0, built.stdout + built.stderr);
+console.log('The iOS and Android bundles build, and are refused without a palan address.');
