@@ -65,7 +65,8 @@ export function RasiPalanScreen(): ReactElement {
       title={screenNames.rasiPalan}
       listRef={list}
       data={selectedRasi === null ? others : [selectedRasi, ...others]}
-      keyExtractor={String}
+      // Keyed by position, so that a screen reader meets the cards in the order they are drawn.
+      keyExtractor={(_, position) => String(position)}
       renderItem={renderCard}
       drawDistance={DRAW_DISTANCE}
       ListHeaderComponent={

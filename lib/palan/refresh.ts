@@ -7,10 +7,11 @@ import { palanCache } from './cache';
 import { downloadPalan } from './download';
 
 export function loadCachedPalan(): AppThunk<Promise<void>> {
-  return async (dispatch) => {
+  return async (dispatch, getState) => {
     const { data, fault } = await palanCache.read();
     dispatch(readReported({ name: palanCache.name, fault }));
-    if (data) dispatch(palanArrived(data));
+    const isBetter = getState().palan.cached === null || data?.date === selectToday(getState());
+    if (data && isBetter) dispatch(palanArrived(data));
   };
 }
 
@@ -18,21 +19,19 @@ export function loadCachedPalan(): AppThunk<Promise<void>> {
 export function refreshPalan(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const today = selectToday(getState());
-    const { cached, fetchingDate } = getState().palan;
-    if (cached?.date === today || fetchingDate === today) return;
+    const isHere = (): boolean => getState().palan.cached?.date === today;
+    if (isHere() || getState().palan.fetchingDate === today) return;
 
     dispatch(palanRequested(today));
     // The background task may have stored it while the app slept.
-    const { data: stored } = await palanCache.read();
-    const palan = stored?.date === today ? stored : await downloadPalan(today);
-
+    await dispatch(loadCachedPalan());
+    const palan = isHere() ? null : await downloadPalan(today);
     const isStillWanted = palan !== null && selectToday(getState()) === today;
     if (isStillWanted) dispatch(palanArrived(palan));
     dispatch(palanRequestEnded(today));
     if (!isStillWanted) return;
 
     dispatch(readReported({ name: palanCache.name, fault: null }));
-    if (palan !== stored)
-      await dispatch(saveOrReport(palanCache.name, () => palanCache.write(palan)));
+    await dispatch(saveOrReport(palanCache.name, () => palanCache.write(palan)));
   };
 }

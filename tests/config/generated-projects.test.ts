@@ -1,0 +1,83 @@
+// Generates the real iOS and Android projects in a scratch folder. Nothing is compiled.
+import { execFileSync } from 'node:child_process';
+import fs from 'node:fs';
+import os from 'node:os';
+import path from 'node:path';
+
+import { APP_ID } from '@/lib/device/app-id';
+import { EXPO_CLI, EXPO_ENV } from '@/scripts/run-expo';
+
+const LIBRARY = 'node_modules/expo-notifications/android/src/main';
+let project: string;
+
+const read = (file: string) => fs.readFileSync(path.join(project, file), 'utf8');
+const iosFile = (name: RegExp) => {
+  const files = fs.readdirSync(path.join(project, 'ios'), { recursive: true }) as string[];
+  return read(`ios/${files.find((file) => name.test(file))}`);
+};
+const manifest = () => read('android/app/src/main/AndroidManifest.xml');
+const permissions = (removed: boolean) =>
+  [...manifest().matchAll(/<uses-permission [^>]*android:name="[\w.]*\.(\w+)"[^>]*>/g)]
+    .filter(([tag]) => tag.includes('tools:node="remove"') === removed)
+    .map(([, name]) => name);
+
+beforeAll(() => {
+  project = fs.mkdtempSync(path.join(os.tmpdir(), 'native-projects-'));
+  for (const name of [
+    'app.config.ts',
+    'package.json',
+    'tsconfig.json',
+    'lib',
+    'plugins',
+    'assets',
+  ]) {
+    fs.cpSync(name, path.join(project, name), { recursive: true });
+  }
+  fs.symlinkSync(path.resolve('node_modules'), path.join(project, 'node_modules'));
+  execFileSync(process.execPath, [EXPO_CLI, 'prebuild', '--no-install'], {
+    cwd: project,
+    env: { ...EXPO_ENV, NODE_ENV: 'production', CI: '1' },
+    stdio: 'pipe',
+  });
+});
+afterAll(() => fs.rmSync(project, { recursive: true }));
+
+test('R27 the Android project holds our private receiver and its three actions', () => {
+  const [receiver] = /<receiver android:name=".ReminderRearmReceiver".*?<\/receiver>/s.exec(
+    manifest(),
+  )!;
+  expect(receiver).toContain('android:exported="false"');
+  expect([...receiver.matchAll(/<action android:name="(.*?)"/g)].map(([, name]) => name)).toEqual([
+    'android.intent.action.TIMEZONE_CHANGED',
+    'android.intent.action.TIME_SET',
+    'android.app.action.SCHEDULE_EXACT_ALARM_PERMISSION_STATE_CHANGED',
+  ]);
+  expect(manifest()).not.toContain('NotificationsService');
+});
+
+test('R27 the class and method that our receiver calls are still public in the library', () => {
+  const ours = read(
+    `android/app/src/main/java/${APP_ID.replaceAll('.', '/')}/ReminderRearmReceiver.kt`,
+  );
+  expect(ours).toContain(`package ${APP_ID}\n`);
+  const [, imported] = /^import (expo\..*)$/m.exec(ours)!;
+  const [, className, method] = /(\w+)\(context\)\.(\w+)\(\)/.exec(ours)!;
+  const theirs = read(`${LIBRARY}/java/${imported.replaceAll('.', '/')}.kt`);
+  expect(theirs).toMatch(new RegExp(`^class ${className}\\([\\w ]*context: Context\\)`, 'm'));
+  expect(theirs).toMatch(new RegExp(`^  override fun ${method}\\(\\) \\{`, 'm'));
+});
+
+test('R30 the library hears the boot, and its permission is not blocked', () => {
+  expect(read(`${LIBRARY}/AndroidManifest.xml`)).toContain('android.intent.action.BOOT_COMPLETED');
+  expect(permissions(true)).not.toContain('RECEIVE_BOOT_COMPLETED');
+  expect(permissions(true)).not.toContain('POST_NOTIFICATIONS');
+});
+
+test('R38 there is no push entitlement, Firebase file or USE_EXACT_ALARM', () => {
+  expect(iosFile(/\.entitlements$/)).not.toContain('aps-environment');
+  expect(fs.existsSync(path.join(project, 'android/app/google-services.json'))).toBe(false);
+  expect(manifest()).toContain('"firebase_messaging_auto_init_enabled" android:value="false"');
+  expect(manifest()).toContain('"firebase_analytics_collection_enabled" android:value="false"');
+  expect(manifest()).not.toContain('USE_EXACT_ALARM');
+  expect(permissions(false)).toContain('SCHEDULE_EXACT_ALARM');
+});

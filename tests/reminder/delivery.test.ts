@@ -1,0 +1,191 @@
+import axios from 'axios';
+import { startActivityAsync } from 'expo-intent-launcher';
+import { act, screen } from 'expo-router/testing-library';
+
+import { reminderText } from '@/lib/tamil/reminder';
+import { composePalan } from '@/server/compose-palan';
+
+import * as app from '../support/app';
+import { phone } from '../support/simulated-phone';
+import { expectOneRequestNaming, SIMMAM, SYSTEMS, turnOnForSimmam } from './steps';
+
+const MINUTE = 60_000;
+const HOUR = 60 * MINUTE;
+
+const nextReminder = () => screen.getByTestId('reminder-next');
+const shownAt = () => phone.shown.map(({ wall }) => wall);
+
+async function sleepThrough(hours: number) {
+  for (let hour = 0; hour < hours; hour++) {
+    jest.setSystemTime(Date.now() + HOUR);
+    await phone.ringDueAlarms();
+  }
+}
+
+describe.each(SYSTEMS)('delivery on %s', (system) => {
+  const startAt = (now: string, zone = 'Europe/London') => app.freshPhone({ system, zone }, now);
+
+  test('R23 a minute after 06:59 in London, one notification names the rasi', async () => {
+    await startAt('2027-01-06T06:59Z');
+    await turnOnForSimmam();
+    expect(nextReminder()).toHaveTextContent(/இன்று காலை 7:00லண்டன் நேரம்/);
+    await app.setAppState('background');
+    await app.wait(MINUTE);
+    expect(shownAt()).toEqual(['2027-01-06 07:00']);
+    expect(phone.shown[0].content.body).toContain('சிம்மம்');
+  });
+
+  test('R24 turned on at 07:01, nothing comes until tomorrow', async () => {
+    await startAt('2027-01-06T07:01Z');
+    await turnOnForSimmam();
+    await app.wait(MINUTE);
+    expect(phone.shown).toEqual([]);
+    expect(phone.nextAlarms).toEqual(['2027-01-07 07:00']);
+    expect(nextReminder()).toHaveTextContent(/நாளை காலை 7:00/);
+  });
+
+  test('R25 with the clock set back to 06:59 and the app reopened, it fires today', async () => {
+    await startAt('2027-01-06T15:00Z');
+    await turnOnForSimmam();
+    jest.setSystemTime(new Date('2027-01-06T06:59Z'));
+    expect(phone.nextAlarms).toEqual(['2027-01-07 07:00']);
+    await app.reopen();
+    await app.wait(MINUTE);
+    expect(shownAt()).toEqual(['2027-01-06 07:00']);
+  });
+
+  test.each([
+    ['on reopening', () => app.reopen()],
+    ['within a minute if the app is in front', () => app.wait(MINUTE)],
+  ])('R26 a change to Singapore moves it to 07:00 there, %s', async (_, notice) => {
+    await startAt('2027-01-06T06:00Z');
+    await turnOnForSimmam();
+    phone.zone = 'Asia/Singapore';
+    expect(phone.nextAlarms).toEqual(['2027-01-06 15:00']);
+    await notice();
+    expect(phone.nextAlarms).toEqual(['2027-01-07 07:00']);
+    expect(nextReminder()).toHaveTextContent(/நாளை காலை 7:00சிங்கப்பூர் நேரம்/);
+  });
+
+  test.each([
+    ['Asia/Calcutta', 'இந்திய நேரம்'],
+    ['America/Argentina/Buenos_Aires', 'Buenos Aires நேரம்'],
+    ['+05:30', 'உள்ளூர் நேரம்'],
+  ])('the zone %s is named as %s', async (zone, name) => {
+    await startAt('2027-01-06T06:00Z');
+    await turnOnForSimmam();
+    phone.zone = zone;
+    jest.spyOn(phone, 'arm').mockImplementationOnce(() => {});
+    await app.reopen();
+    expect(screen.getByText(name)).toBeOnTheScreen();
+  });
+
+  test('R28 flying west to before 07:00, the second of the day replaces the first', async () => {
+    await startAt('2027-01-06T01:29Z', 'Asia/Kolkata');
+    await turnOnForSimmam();
+    await app.wait(MINUTE);
+    jest.setSystemTime(new Date('2027-01-06T06:59Z'));
+    phone.zone = 'Europe/London';
+    await app.reopen();
+    await app.wait(MINUTE);
+    expect(shownAt()).toEqual(['2027-01-06 07:00', '2027-01-06 07:00']);
+    expect(phone.tray.size).toBe(1);
+  });
+
+  test.each([
+    ['Europe/London', '2027-03-26T12:00Z', ['2027-03-27', '2027-03-28', '2027-03-29']],
+    ['Europe/London', '2027-10-29T12:00Z', ['2027-10-30', '2027-10-31', '2027-11-01']],
+    ['America/Toronto', '2027-03-12T17:00Z', ['2027-03-13', '2027-03-14', '2027-03-15']],
+    ['Australia/Sydney', '2027-04-02T01:00Z', ['2027-04-03', '2027-04-04', '2027-04-05']],
+  ])('R29 clocks change in %s after %s: still 07:00, once a day', async (zone, now, dates) => {
+    await startAt(now, zone);
+    await turnOnForSimmam();
+    app.kill();
+    await sleepThrough(72);
+    expect(shownAt()).toEqual(dates.map((date) => `${date} 07:00`));
+  });
+
+  test('R30 after a reboot with the app unopened, the next 07:00 arrives', async () => {
+    await startAt('2027-01-06T12:00Z');
+    await turnOnForSimmam();
+    app.kill();
+    phone.alarms.clear();
+    phone.rearmStoredRequests();
+    await sleepThrough(24);
+    expect(shownAt()).toEqual(['2027-01-07 07:00']);
+  });
+
+  test('R31 after a force-stop, opening checks permission and arms again', async () => {
+    await startAt('2027-01-06T12:00Z');
+    await turnOnForSimmam();
+    phone.alarms.clear();
+    phone.calls = [];
+    await app.relaunch('/reminder');
+    expect(phone.calls[0]).toBe('readPermission');
+    expectOneRequestNaming('சிம்மம்');
+  });
+
+  test('R34 with the app in front, the banner shows and the screen moves on', async () => {
+    await startAt('2027-01-06T06:59Z');
+    await turnOnForSimmam();
+    await app.wait(MINUTE);
+    expect(shownAt()).toEqual(['2027-01-06 07:00']);
+    expect(nextReminder()).toHaveTextContent(/நாளை/);
+  });
+
+  test('R35 a tap with the app killed opens Rasi Palan, and the next launch does not', async () => {
+    await startAt('2027-01-06T06:00Z');
+    await turnOnForSimmam();
+    app.kill();
+    await sleepThrough(1);
+    phone.tapNotification();
+    expect((await app.launch()).getPathname()).toBe('/rasi-palan');
+    expect((await app.relaunch()).getPathname()).toBe('/');
+  });
+
+  test('R36 taps on two days each open that day’s palan', async () => {
+    await startAt('2027-01-06T08:00Z');
+    jest.mocked(axios.get).mockImplementation(async (url) => ({
+      data: composePalan(url.slice(-15, -5)),
+    }));
+    const { getPathname } = await turnOnForSimmam();
+    for (const date of ['2027-01-07', '2027-01-08']) {
+      await app.go('/settings');
+      await app.setAppState('background');
+      await sleepThrough(24);
+      act(() => phone.tapNotification());
+      await app.setAppState('active');
+      expect(getPathname()).toBe('/rasi-palan');
+      expect(screen.getByText(composePalan(date).items[SIMMAM - 1].textTa)).toBeOnTheScreen();
+    }
+  });
+});
+
+describe('arriving on time', () => {
+  test.each([
+    ['android', 31, true],
+    ['android', 30, false],
+    ['ios', 31, false],
+  ] as const)('R32 on %s %i the row and battery hint show: %s', async (system, version, shows) => {
+    await app.freshPhone({ system, version, permission: 'granted' });
+    await turnOnForSimmam();
+    expect(screen.queryByTestId('reminder-on-time') !== null).toBe(shows);
+    expect(screen.queryByText(reminderText.batteryHint) !== null).toBe(shows);
+  });
+
+  test('R33 allowing exact alarms and returning arms it again, exactly', async () => {
+    await app.freshPhone({ system: 'android' });
+    await turnOnForSimmam();
+    expect([...phone.alarms.values()]).toMatchObject([{ exact: false }]);
+    await app.press('reminder-on-time');
+    expect(startActivityAsync).toHaveBeenCalledWith(
+      'android.settings.REQUEST_SCHEDULE_EXACT_ALARM',
+      {
+        data: 'package:org.tamilcultureastrology.app',
+      },
+    );
+    phone.exactAlarmsAllowed = true;
+    await app.reopen();
+    expect([...phone.alarms.values()]).toMatchObject([{ exact: true }]);
+  });
+});
