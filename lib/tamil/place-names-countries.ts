@@ -1,0 +1,30 @@
+/**
+ * Model-written. The first name is shown in place of Unicode CLDR's; search takes the others too.
+ * Only scripts/cities reads this.
+ */
+export const COUNTRY_NAMES: Record<string, string | undefined> = {
+  AE: 'ஐக்கிய அரபு அமீரகம், அமீரகம், UAE, Emirates',
+  AU: 'ஆஸ்திரேலியா, அவுஸ்திரேலியா',
+  CH: 'சுவிட்சர்லாந்து, சுவிஸ், Swiss',
+  CI: 'ஐவரி கோஸ்ட், Ivory Coast',
+  CZ: 'செக் குடியரசு, Czech Republic',
+  DE: 'ஜெர்மனி, யேர்மனி, Deutschland',
+  FJ: 'பிஜி',
+  FR: 'பிரான்ஸ், பிரான்சு',
+  GB: 'ஐக்கிய இராச்சியம், பிரிட்டன், பிரித்தானியா, யுகே, UK, Britain, Great Britain',
+  HK: 'ஹாங்காங்',
+  IN: 'இந்தியா, பாரதம், Bharat',
+  KR: 'தென் கொரியா, கொரியா, Korea',
+  LK: 'இலங்கை, ஸ்ரீலங்கா, ஈழம், Ceylon',
+  MM: 'மியான்மர், பர்மா, Burma',
+  MO: 'மக்காவ், Macau',
+  MU: 'மொரீஷியஸ்',
+  NL: 'நெதர்லாந்து, ஹாலந்து, Holland, The Netherlands',
+  NO: 'நார்வே, நோர்வே',
+  RE: 'ரீயூனியன்',
+  SA: 'சவூதி அரேபியா, KSA',
+  SE: 'சுவீடன்',
+  TR: 'துருக்கி, Turkey',
+  US: 'அமெரிக்கா, யுஎஸ்ஏ, USA, America, United States of America',
+  ZA: 'தென்னாப்பிரிக்கா',
+};
