@@ -1,5 +1,4 @@
-const RASI_DEG = 30;
-
+export const RASI_DEG = 30;
 export const ARCSEC_DEG = 1 / 3600;
 
 /** The same angle, from 0 up to 360. */

@@ -1,5 +1,7 @@
 // This loads astronomy-engine. Code that needs only dates or zones imports those files directly.
 export { rasiOfLongitude } from './angles';
+export { FESTIVAL_KEYS, type FestivalKey } from './festival-rules';
+export { festivalDateIn, festivalsIn, nextFestivalFrom, type FestivalDate } from './festivals';
 export {
   ayanamsaAt,
   grahaPlacementsAt,
@@ -7,5 +9,8 @@ export {
   type Graha,
   type GrahaPlacement,
 } from './grahas';
+export { panchangamOn, type PanchangamDay, type Span } from './panchangam';
+export { TAMIL_NADU_SITE } from './sun-days';
 export { sunTimesOn, type Site, type SunTimes } from './sun-times';
+export { tamilDateOn, type TamilDate } from './tamil-calendar';
 export { resolveWallTime, type WallTimeResolution } from './zones';

@@ -13,9 +13,16 @@ function outOfRange(what: string): RangeError {
   );
 }
 
+function isAlmanacYear(year: number): boolean {
+  return Number.isInteger(year) && year >= FIRST_ALMANAC_YEAR && year <= LAST_ALMANAC_YEAR;
+}
+
+export function assertAlmanacYear(year: number): void {
+  if (!isAlmanacYear(year)) throw outOfRange(`Year ${year}`);
+}
+
 export function assertAlmanacDate(date: string): void {
-  const { year } = datePartsOf(date);
-  if (year < FIRST_ALMANAC_YEAR || year > LAST_ALMANAC_YEAR) throw outOfRange(date);
+  if (!isAlmanacYear(datePartsOf(date).year)) throw outOfRange(date);
 }
 
 export function assertAlmanacInstant(instant: number): void {

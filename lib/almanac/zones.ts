@@ -58,6 +58,10 @@ export function wallTimeAt(instant: number, tzId: string): string {
   return wallTimeAtOffset(instant, offsetSecAt(instant, tzId));
 }
 
+export function civilDateAt(instant: number, tzId: string): string {
+  return wallTimeAt(instant, tzId).slice(0, 10);
+}
+
 export function instantAtOffset(wall: string, offsetSec: number): number {
   const match = WALL_TIME_PATTERN.exec(wall);
   if (!match) throw new RangeError(`"${wall}" is not a wall time in the form YYYY-MM-DDTHH:mm`);

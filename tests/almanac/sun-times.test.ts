@@ -1,7 +1,7 @@
 import { Body, Observer, SearchRiseSet } from 'astronomy-engine';
 import * as fc from 'fast-check';
 
-import { siderealLongitudeAt, sunTimesOn } from '@/lib/almanac';
+import { siderealLongitudeAt, sunTimesOn, TAMIL_NADU_SITE as CHENNAI } from '@/lib/almanac';
 import { degreesBetween } from '@/lib/almanac/angles';
 import { DAY_MS, dayNumberOf, HOUR_MS, shiftDate } from '@/lib/almanac/civil-date';
 import { localMidnightOf, sunTimesOnTrack } from '@/lib/almanac/sun-times';
@@ -9,16 +9,7 @@ import { trackSunFrom } from '@/lib/almanac/sun-track';
 import { wallTimeAt } from '@/lib/almanac/zones';
 
 import panchangam from '../reference/panchangam.json';
-
-const CHENNAI = { lat: 13.0827, lng: 80.2707, tzId: 'Asia/Kolkata' };
-const anyDate = fc
-  .integer({ min: dayNumberOf('1900-01-01'), max: dayNumberOf('2060-12-31') })
-  .map((days) => shiftDate('1970-01-01', days));
-
-function expectNear(actual, expected, limitSec) {
-  if (expected === null) expect(actual).toBeNull();
-  else expect(Math.abs(actual - Date.parse(expected)) / 1000).toBeLessThanOrEqual(limitSec);
-}
+import { anyDate, APIA, expectNear } from './samples';
 
 test.each(panchangam.cases)('$place on $date', (day) => {
   const limitSec = day.tags.includes('polar') ? 6 : 3;
@@ -73,8 +64,7 @@ test('the sampled Sun stays within 0.2″ of the full series for three days', ()
 });
 
 test('the date that Samoa left out has no sunrise', () => {
-  const apia = { lat: -13.83, lng: -171.77, tzId: 'Pacific/Apia' };
-  expect(sunTimesOn('2011-12-30', apia)).toEqual({ sunrise: null, sunset: null });
+  expect(sunTimesOn('2011-12-30', APIA)).toEqual({ sunrise: null, sunset: null });
 });
 
 test('the years run from 1900 to 2060', () => {

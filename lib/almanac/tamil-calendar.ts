@@ -1,0 +1,58 @@
+import { DAY_MS, datePartsOf, dayNumberOf, shiftDate } from './civil-date';
+import { decidingDays } from './sun-days';
+import type { Site } from './sun-times';
+import { assertAlmanacDate } from './year-range';
+
+/** `year` is 1 (Prabhava) to 60, `month` 1 (Chithirai) to 12, and `day` 1 to 32. */
+export type TamilDate = { year: number; month: number; day: number };
+
+/** `year` is the Gregorian year in which the month's Tamil year began. */
+export type TamilMonth = { year: number; month: number };
+
+// The Vakya almanac's fixed month lengths, which printed calendars follow. Lahiri would start one
+// month in five on another date, and put Pongal 2026 on the 14th.
+const ANCHOR_YEAR = 2017;
+const ANCHOR_INGRESS = Date.UTC(ANCHOR_YEAR, 3, 13, 19, 19);
+const YEAR_DAYS = 365 + 149 / 576;
+const DAYS_BEFORE_MONTH = [
+  0, 30.925556, 62.328889, 93.939444, 125.409444, 156.445556, 186.901667, 216.803611, 246.310278,
+  275.658333, 305.112778, 334.919444,
+];
+
+const CYCLE_YEARS = 60;
+const A_PRABHAVA_YEAR = 1867;
+
+export function shiftMonth({ year, month }: TamilMonth, months: number): TamilMonth {
+  const count = year * 12 + month - 1 + months;
+  return { year: Math.floor(count / 12), month: (count % 12) + 1 };
+}
+
+/** The instant at which the Vakya Sun enters the month's rasi. */
+export function vakyaIngressOf({ year, month }: TamilMonth): number {
+  const days = (year - ANCHOR_YEAR) * YEAR_DAYS + DAYS_BEFORE_MONTH[month - 1];
+  return Math.round(ANCHOR_INGRESS + days * DAY_MS);
+}
+
+/** The first date whose sunset comes after the ingress. */
+export function firstDayOf(month: TamilMonth, site: Site): string {
+  const ingress = vakyaIngressOf(month);
+  const days = decidingDays(ingress, ingress, site);
+  return shiftDate(days[0].date, days.filter(({ sunset }) => sunset <= ingress).length);
+}
+
+export function tamilDateOn(date: string, site: Site): TamilDate {
+  assertAlmanacDate(date);
+  const civil = datePartsOf(date);
+  // Every Gregorian month holds one Tamil month's start; April holds Chithirai's.
+  let month = shiftMonth({ year: civil.year, month: 1 }, civil.month - 4);
+  let firstDay = firstDayOf(month, site);
+  if (date < firstDay) {
+    month = shiftMonth(month, -1);
+    firstDay = firstDayOf(month, site);
+  }
+  return {
+    year: ((month.year - A_PRABHAVA_YEAR) % CYCLE_YEARS) + 1,
+    month: month.month,
+    day: dayNumberOf(date) - dayNumberOf(firstDay) + 1,
+  };
+}
