@@ -17,8 +17,9 @@ const RADIUS_AT_1_AU_DEG = 959.64 * ARCSEC_DEG;
 const PARALLAX_AT_1_AU_DEG = 8.79 * ARCSEC_DEG;
 
 /** Positive while the upper limb shows above a sea-level horizon. */
-function limbHeight(sun: SunTrack, { lat, lng }: Site): Curve {
-  const horizon = -REFRACTION_DEG - (RADIUS_AT_1_AU_DEG - PARALLAX_AT_1_AU_DEG) / sun.distanceAu;
+function limbHeight(sun: SunTrack, { lat, lng }: Site, near: number): Curve {
+  const distanceAu = sun.distanceAu(near);
+  const horizon = -REFRACTION_DEG - (RADIUS_AT_1_AU_DEG - PARALLAX_AT_1_AU_DEG) / distanceAu;
   const sinHorizon = Math.sin(horizon * DEG2RAD);
   const sinLat = Math.sin(lat * DEG2RAD);
   const cosLat = Math.cos(lat * DEG2RAD);
@@ -49,7 +50,7 @@ function firstCrossing(
   from: number,
   until: number,
 ): number | null {
-  const height = limbHeight(sun, site);
+  const height = limbHeight(sun, site, (from + until) / 2);
   const hasCrossed = (instant: number): boolean => height(instant) > 0 === (kind === 'rise');
   for (let start = from; start < until;) {
     const end = Math.min(nextCulmination(sun, site, start), until);

@@ -11,7 +11,7 @@ export type SunTrack = {
   siderealLongitude: Curve;
   declination: Curve;
   greenwichHourAngle: Curve;
-  distanceAu: number;
+  distanceAu: Curve;
 };
 
 type SunSample = {
@@ -56,6 +56,6 @@ export function trackSunFrom(start: number): SunTrack {
     siderealLongitude: fitAngleCurve(start, STEP_MS, column('longitude')),
     declination: fitCurve(start, STEP_MS, column('declination')),
     greenwichHourAngle: (instant) => meanHourAngleAt(instant) + equationOfTime(instant),
-    distanceAu: samples[0].distanceAu,
+    distanceAu: fitCurve(start, STEP_MS, column('distanceAu')),
   };
 }

@@ -13,7 +13,7 @@ function outOfRange(what: string): RangeError {
   );
 }
 
-function isAlmanacYear(year: number): boolean {
+export function isAlmanacYear(year: number): boolean {
   return Number.isInteger(year) && year >= FIRST_ALMANAC_YEAR && year <= LAST_ALMANAC_YEAR;
 }
 
