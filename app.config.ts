@@ -5,6 +5,7 @@ import type { ExpoConfig } from 'expo/config';
 
 import { APP_ID } from './lib/device/app-id';
 import { appName } from './lib/tamil/common';
+import { placeText } from './lib/tamil/places';
 import { palettes } from './lib/theme/palette';
 import { version } from './package.json';
 import { withNoPush } from './plugins/with-no-push';
@@ -40,7 +41,7 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
-    infoPlist: { CFBundleDevelopmentRegion: 'ta' },
+    infoPlist: { CFBundleDevelopmentRegion: 'ta', NSLocationDefaultAccuracyReduced: true },
   },
   android: {
     package: APP_ID,
@@ -58,6 +59,15 @@ const config: ExpoConfig = {
     ],
     ['expo-notifications', { icon: './assets/brand/notification-icon.png', color: hero }],
     'expo-background-task',
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: placeText.locationPrompt,
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
     // Without scenes, an app built with Xcode 27 crashes at launch.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
   ],

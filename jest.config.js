@@ -10,6 +10,7 @@ const untranspiledPackages = [
   'immer',
   '@shopify/flash-list',
   'p-limit',
+  'p-timeout',
   'yocto-queue',
 ];
 

@@ -1,12 +1,17 @@
 import type { ReactElement } from 'react';
 
+import { HomeAlmanac } from '@/components/home/HomeAlmanac';
 import { HomePalan } from '@/components/home/HomePalan';
 import { Page } from '@/components/shell/Page';
+import { AfterFirstPaint } from '@/components/ui/AfterFirstPaint';
 
 export default function HomeRoute(): ReactElement {
   return (
     <Page isTab>
       <HomePalan />
+      <AfterFirstPaint>
+        <HomeAlmanac />
+      </AfterFirstPaint>
     </Page>
   );
 }

@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as v from 'valibot';
 
+import { placeSchema, type Place } from '@/lib/places/place';
 import type { ThemeName } from '@/lib/theme/palette';
 
 import { readReported, saveOrReport } from './storage-health';
@@ -11,11 +12,18 @@ type Preferences = {
   selectedRasi: number | null;
   /** What the user wants. Whether the system will show it is in the reminder slice. */
   reminderOn: boolean;
+  /** A copy, so that a new city list cannot orphan it. */
+  defaultPlace: Place | null;
   theme: ThemeName;
 };
 type PreferenceName = keyof Preferences;
 
-const defaults: Preferences = { selectedRasi: null, reminderOn: false, theme: 'light' };
+const defaults: Preferences = {
+  selectedRasi: null,
+  reminderOn: false,
+  defaultPlace: null,
+  theme: 'light',
+};
 
 // One key each, so that saving one choice never writes a default over another.
 const stored: { [Name in PreferenceName]: StoredValue<Preferences[Name]> } = {
@@ -24,6 +32,7 @@ const stored: { [Name in PreferenceName]: StoredValue<Preferences[Name]> } = {
     v.nullable(v.pipe(v.number(), v.integer(), v.minValue(1), v.maxValue(12))),
   ),
   reminderOn: storedValue('preference/reminderOn', v.boolean()),
+  defaultPlace: storedValue('preference/defaultPlace', v.nullable(placeSchema)),
   theme: storedValue('preference/theme', v.picklist(['light', 'dark'])),
 };
 

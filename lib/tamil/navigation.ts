@@ -1,6 +1,8 @@
 export const screenNames = {
   home: 'முகப்பு',
   rasiPalan: 'ராசி பலன்',
+  panchangam: 'பஞ்சாங்கம்',
+  festivals: 'பண்டிகைகள்',
   more: 'மேலும்',
   reminder: 'தினசரி நினைவூட்டல்',
   settings: 'அமைப்புகள்',

@@ -2,7 +2,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import axios from 'axios';
 import { router } from 'expo-router';
-import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { act, fireEvent, renderRouter, screen, within } from 'expo-router/testing-library';
 import { AppState, Linking, Platform } from 'react-native';
 
 import { encodeStored } from '@/lib/store/format';
@@ -97,5 +97,26 @@ export async function press(testId: string) {
 
 export async function pressLabel(label: string | RegExp) {
   fireEvent.press(screen.getByLabelText(label));
+  await wait();
+}
+
+export async function type(label: string, text: string) {
+  const input = screen.getAllByLabelText(label).find((element) => element.type === 'TextInput')!;
+  fireEvent.changeText(input, text);
+  await wait();
+}
+
+export async function typeDate(day: string, month: string, year: string) {
+  await type('தேதி', day);
+  await pressLabel(/^மாதம், /);
+  await pressLabel(month);
+  await type('ஆண்டு', year);
+}
+
+/** Searches in the place picker and takes the first result. */
+export async function pickPlace(query: string) {
+  await press('place-picker');
+  await type('ஊரின் பெயர்', query);
+  fireEvent.press(within(screen.getByTestId('place-results')).getAllByRole('button')[0]);
   await wait();
 }

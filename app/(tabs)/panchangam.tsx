@@ -1,0 +1,1 @@
+export { PanchangamScreen as default } from '@/components/panchangam/PanchangamScreen';

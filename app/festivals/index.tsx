@@ -1,0 +1,1 @@
+export { FestivalListScreen as default } from '@/components/festivals/FestivalListScreen';

@@ -1,0 +1,19 @@
+import { useCallback, type ReactElement } from 'react';
+
+import { PlacePicker } from '@/components/ui/pickers/PlacePicker';
+import type { Place } from '@/lib/places/place';
+import { useAppDispatch, useAppSelector } from '@/lib/store/hooks';
+import { selectPlace } from '@/lib/store/place';
+import { setPreference } from '@/lib/store/preferences';
+import { placeText } from '@/lib/tamil/places';
+
+/** The one remembered place that Home, the panchangam, the festivals and Settings share. */
+export function MyPlacePicker(): ReactElement {
+  const dispatch = useAppDispatch();
+  const place = useAppSelector(selectPlace);
+  const remember = useCallback(
+    (picked: Place) => dispatch(setPreference('defaultPlace', picked)),
+    [dispatch],
+  );
+  return <PlacePicker offersLocation label={placeText.change} place={place} onPick={remember} />;
+}

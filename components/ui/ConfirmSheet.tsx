@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+
+import { commonText } from '@/lib/tamil/common';
+
+import { Button } from './Button';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
+
+type Props = {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  onConfirm: () => void;
+  onCancel: () => void;
+};
+
+/** Asks before something is lost. */
+export function ConfirmSheet(props: Props): ReactElement {
+  return (
+    <Sheet title={props.title} onClose={props.onCancel}>
+      <Text>{props.message}</Text>
+      <Button
+        testID="confirm"
+        variant="danger"
+        label={props.confirmLabel}
+        onPress={props.onConfirm}
+      />
+      <Button variant="outline" label={commonText.cancel} onPress={props.onCancel} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,47 @@
+import { clsx } from 'clsx';
+import type { ReactElement } from 'react';
+import { Pressable, View, type PressableProps } from 'react-native';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+type Props = Omit<PressableProps, 'children'> & {
+  /** What is being picked; only a screen reader hears it. */
+  label: string;
+  value: string;
+  detail?: string;
+  icon?: IconName;
+};
+
+/** Shows a chosen value, and opens the way to change it. */
+export function PickerButton({
+  label,
+  value,
+  detail,
+  icon,
+  className,
+  ...props
+}: Props): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      accessibilityLabel={[label, value, detail].filter(Boolean).join(', ')}
+      {...props}
+      className={clsx(
+        'min-h-12 flex-row items-center gap-2 rounded-lg border border-outline bg-card px-2.5 py-2 active:bg-inset',
+        className,
+      )}
+    >
+      {icon && <Icon name={icon} size={20} />}
+      <View className="shrink grow">
+        <Text strong>{value}</Text>
+        {detail !== undefined && (
+          <Text size="caption" colour="quiet">
+            {detail}
+          </Text>
+        )}
+      </View>
+      <Icon name="chevron-down" size={16} colour="quiet" />
+    </Pressable>
+  );
+}

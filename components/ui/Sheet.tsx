@@ -1,0 +1,65 @@
+import { clsx } from 'clsx';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { commonText } from '@/lib/tamil/common';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { ThemeScope } from './ThemeScope';
+
+type Props = PropsWithChildren<{
+  title: string;
+  onClose: () => void;
+  /** Keeps its full height, so that changing content does not move what is being typed in. */
+  tall?: boolean;
+}>;
+
+/** Open for as long as it is rendered, so whatever is inside starts afresh each time. */
+export function Sheet({ title, onClose, tall = false, children }: Props): ReactElement {
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      supportedOrientations={['portrait', 'landscape']}
+      accessibilityLabel={title}
+      onRequestClose={onClose}
+    >
+      <ThemeScope className="flex-1">
+        <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+          <View className="flex-1 justify-end bg-scrim" style={{ paddingTop: top + 40 }}>
+            <View
+              className={clsx(
+                'z-10 w-full max-w-[560px] shrink self-center rounded-t-2xl bg-card',
+                tall && 'grow',
+              )}
+            >
+              <View className="flex-row items-center border-b border-rule py-1 pl-4 pr-1">
+                <Text role="heading" aria-level={2} size="heading" strong className="flex-1">
+                  {title}
+                </Text>
+                <IconButton icon="close" label={commonText.close} onPress={onClose} />
+              </View>
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={{ padding: 16, paddingBottom: 16 + bottom, gap: 12 }}
+              >
+                {children}
+              </ScrollView>
+            </View>
+            <Pressable
+              accessible={false}
+              tabIndex={-1}
+              className="absolute inset-0"
+              onPress={onClose}
+            />
+          </View>
+        </KeyboardAvoidingView>
+      </ThemeScope>
+    </Modal>
+  );
+}

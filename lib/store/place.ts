@@ -1,0 +1,21 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import { ALMANAC_DATES } from '@/lib/input/almanac-dates';
+import { wallTimeAt } from '@/lib/almanac/zones';
+import { firstPlaceFor } from '@/lib/places/first-place';
+import type { Place } from '@/lib/places/place';
+
+import type { AppState } from './store';
+
+/** The place that the user chose, or until then a city in the device's zone. */
+export const selectPlace: (state: AppState) => Place = createSelector(
+  [(state: AppState) => state.preferences.defaultPlace, (state: AppState) => state.clock.tzId],
+  (chosen, tzId) => chosen ?? firstPlaceFor(tzId),
+);
+
+/** Today in the place's own zone. A phone with a wild clock gets the almanac's nearest day. */
+export function selectTodayAtPlace(state: AppState): string {
+  const today = wallTimeAt(state.clock.now, selectPlace(state).tzId).slice(0, 10);
+  const { first, last } = ALMANAC_DATES;
+  return [first, today, last].sort()[1];
+}
