@@ -1,0 +1,11 @@
+export type Point = { lat: number; lng: number };
+
+const EARTH_RADIUS_KM = 6371;
+const RADIANS = Math.PI / 180;
+
+export function kmBetween(from: Point, to: Point): number {
+  const north = Math.sin(((to.lat - from.lat) * RADIANS) / 2);
+  const east = Math.sin(((to.lng - from.lng) * RADIANS) / 2);
+  const chord = north ** 2 + Math.cos(from.lat * RADIANS) * Math.cos(to.lat * RADIANS) * east ** 2;
+  return 2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(Math.min(1, chord)));
+}
