@@ -22,8 +22,16 @@ module.exports = {
     // Size and line height. Tamil vowel signs need about 1.55.
     fontSize: {
       tab: ['11px', '18px'],
+      grid: ['13px', '19px'],
       ...mapValues(
-        { caption: [13, 20], body: [15, 24], heading: [17, 26], title: [19, 30], hero: [30, 44] },
+        {
+          caption: [13, 20],
+          body: [15, 24],
+          heading: [17, 26],
+          title: [19, 30],
+          hero: [30, 44],
+          display: [56, 84],
+        },
         (sizes) => sizes.map(rem),
       ),
     },

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { HomeAlmanac } from '@/components/home/HomeAlmanac';
 import { HomePalan } from '@/components/home/HomePalan';
+import { HomeTiles } from '@/components/home/HomeTiles';
 import { Page } from '@/components/shell/Page';
 import { AfterFirstPaint } from '@/components/ui/AfterFirstPaint';
 
@@ -11,6 +12,7 @@ export default function HomeRoute(): ReactElement {
       <HomePalan />
       <AfterFirstPaint>
         <HomeAlmanac />
+        <HomeTiles />
       </AfterFirstPaint>
     </Page>
   );

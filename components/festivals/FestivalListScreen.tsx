@@ -1,5 +1,4 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { MyPlacePicker } from '@/components/panchangam/MyPlacePicker';
 import { ListPage } from '@/components/shell/Page';
@@ -35,8 +34,8 @@ export function FestivalListScreen(): ReactElement {
           <FestivalRow festival={item} isNext={item.date === next?.date} />
         </Card>
       )}
-      ListHeaderComponent={
-        <View className="gap-3 pb-3">
+      header={
+        <>
           <Stepper
             previousLabel={festivalText.previousYear}
             nextLabel={festivalText.nextYear}
@@ -49,7 +48,7 @@ export function FestivalListScreen(): ReactElement {
             </Text>
           </Stepper>
           <MyPlacePicker />
-        </View>
+        </>
       }
       ListFooterComponent={
         <Text colour="quiet" className="pt-3">

@@ -1,7 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useRef, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { ReminderRow } from '@/components/reminder/ReminderRow';
 import { ListPage } from '@/components/shell/Page';
@@ -69,14 +68,14 @@ export function RasiPalanScreen(): ReactElement {
       keyExtractor={(_, position) => String(position)}
       renderItem={renderCard}
       drawDistance={DRAW_DISTANCE}
-      ListHeaderComponent={
-        <View className="gap-3 pb-3">
+      header={
+        <>
           <PalanHeading />
           <PalanFreshness />
           <Card>
             <ReminderRow />
           </Card>
-        </View>
+        </>
       }
     />
   );

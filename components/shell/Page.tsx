@@ -1,6 +1,7 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { PropsWithChildren, ReactElement, Ref } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+
+import { CardList, type CardListProps } from '@/components/ui/CardList';
 
 import { StorageNotice } from './StorageNotice';
 import { TitleBar, type TitleBarProps } from './TitleBar';
@@ -37,31 +38,15 @@ export function Page({ children, ...titleBar }: PageProps): ReactElement {
   );
 }
 
-function ListGap(): ReactElement {
-  return <View className="h-3" />;
-}
-
-type ListPageProps<Item> = TitleBarProps &
-  FlashListProps<Item> & { listRef?: Ref<FlashListRef<Item>> };
-
-/** A screen that is one list of cards; what comes above them is its `ListHeaderComponent`. */
+/** A screen that is one list of cards. */
 export function ListPage<Item>({
   title,
   isTab,
-  listRef,
   ...list
-}: ListPageProps<Item>): ReactElement {
+}: TitleBarProps & CardListProps<Item>): ReactElement {
   return (
     <PageFrame title={title} isTab={isTab}>
-      <FlashList
-        ref={listRef}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={CONTENT_PADDING}
-        ItemSeparatorComponent={ListGap}
-        // Left on, an item put at the top would arrive out of sight.
-        maintainVisibleContentPosition={{ disabled: true }}
-        {...list}
-      />
+      <CardList contentContainerStyle={CONTENT_PADDING} {...list} />
     </PageFrame>
   );
 }

@@ -20,7 +20,11 @@ export function TabPill(): ReactElement {
   const { shadow } = usePalette();
 
   return (
-    <View role="navigation" className="-mt-7 px-2" style={{ paddingBottom: Math.max(bottom, 8) }}>
+    <View
+      role="navigation"
+      className="-mt-7 px-[1.5%]"
+      style={{ paddingBottom: Math.max(bottom, 8) }}
+    >
       <View
         role="tablist"
         accessibilityLabel={navigationText.barLabel}
@@ -43,8 +47,7 @@ export function TabPill(): ReactElement {
               )}
             >
               <Icon name={icon} colour={colour} />
-              {/* Five Tamil labels fill a small phone; like the system's tab bars, they keep their size. */}
-              <Text size="tab" strong colour={colour} allowFontScaling={false}>
+              <Text size="tab" colour={colour}>
                 {label}
               </Text>
             </Pressable>

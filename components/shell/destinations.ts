@@ -3,18 +3,29 @@ import { screenNames } from '@/lib/tamil/navigation';
 
 export type Destination = { href: string; label: string; icon: IconName };
 
-export const TABS: Destination[] = [
-  { href: '/', label: screenNames.home, icon: 'home-outline' },
-  { href: '/rasi-palan', label: screenNames.rasiPalan, icon: 'sparkles-outline' },
-  { href: '/panchangam', label: screenNames.panchangam, icon: 'sunny-outline' },
-  { href: '/more', label: screenNames.more, icon: 'ellipsis-horizontal-circle-outline' },
+const to = (href: string, label: string, icon: IconName): Destination => ({ href, label, icon });
+
+const profiles = to('/profiles', screenNames.profiles, 'grid-outline');
+const porutham = to('/porutham', screenNames.porutham, 'heart-outline');
+const names = to('/names', screenNames.names, 'happy-outline');
+
+export const TABS = [
+  to('/', screenNames.home, 'home-outline'),
+  to('/rasi-palan', screenNames.rasiPalan, 'sparkles-outline'),
+  to('/panchangam', screenNames.panchangam, 'sunny-outline'),
+  profiles,
+  to('/more', screenNames.more, 'ellipsis-horizontal-circle-outline'),
 ];
 
-export const FEATURE_DESTINATIONS: Destination[] = [
-  { href: '/festivals', label: screenNames.festivals, icon: 'flame-outline' },
+export const HOME_TILES = [profiles, porutham, names];
+
+export const FEATURE_DESTINATIONS = [
+  to('/festivals', screenNames.festivals, 'flame-outline'),
+  porutham,
+  names,
 ];
 
-export const APP_DESTINATIONS: Destination[] = [
-  { href: '/reminder', label: screenNames.reminder, icon: 'alarm-outline' },
-  { href: '/settings', label: screenNames.settings, icon: 'settings-outline' },
+export const APP_DESTINATIONS = [
+  to('/reminder', screenNames.reminder, 'alarm-outline'),
+  to('/settings', screenNames.settings, 'settings-outline'),
 ];

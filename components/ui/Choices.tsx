@@ -47,3 +47,10 @@ export function Choices<Value>({
     </View>
   );
 }
+
+/** From a table of labels by value. */
+export function optionsOf<Value extends string>(
+  labels: Record<Value, string>,
+): Props<Value>['options'] {
+  return (Object.keys(labels) as Value[]).map((value) => ({ value, label: labels[value] }));
+}

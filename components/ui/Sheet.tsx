@@ -14,11 +14,20 @@ type Props = PropsWithChildren<{
   onClose: () => void;
   /** Keeps its full height, so that changing content does not move what is being typed in. */
   tall?: boolean;
+  /** Its content scrolls by itself. Goes with `tall`. */
+  holdsList?: boolean;
 }>;
 
 /** Open for as long as it is rendered, so whatever is inside starts afresh each time. */
-export function Sheet({ title, onClose, tall = false, children }: Props): ReactElement {
+export function Sheet({
+  title,
+  onClose,
+  tall = false,
+  holdsList = false,
+  children,
+}: Props): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
+  const padding = { padding: 16, paddingBottom: 16 + bottom, gap: 12 };
   return (
     <Modal
       transparent
@@ -44,12 +53,15 @@ export function Sheet({ title, onClose, tall = false, children }: Props): ReactE
                 </Text>
                 <IconButton icon="close" label={commonText.close} onPress={onClose} />
               </View>
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={{ padding: 16, paddingBottom: 16 + bottom, gap: 12 }}
-              >
-                {children}
-              </ScrollView>
+              {holdsList ? (
+                <View className="flex-1" style={padding}>
+                  {children}
+                </View>
+              ) : (
+                <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={padding}>
+                  {children}
+                </ScrollView>
+              )}
             </View>
             <Pressable
               accessible={false}

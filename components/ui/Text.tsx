@@ -6,13 +6,16 @@ import type { ColourName } from '@/lib/theme/palette';
 
 import { usePalette } from './ThemeScope';
 
+// `tab` and `grid` fill cells of a fixed width, so like the system's tab bars they keep their size.
 const SIZES = {
   tab: 'text-tab',
+  grid: 'text-grid',
   caption: 'text-caption',
   body: 'text-body',
   heading: 'text-heading',
   title: 'text-title',
   hero: 'text-hero',
+  display: 'text-display',
 };
 
 type Props = TextProps & { size?: keyof typeof SIZES; colour?: ColourName; strong?: boolean };
@@ -29,6 +32,7 @@ export function Text({
   const palette = usePalette();
   return (
     <NativeText
+      allowFontScaling={size !== 'tab' && size !== 'grid'}
       {...props}
       className={clsx(SIZES[size], strong ? 'font-strong' : 'font-regular', className)}
       style={[{ color: palette[colour] }, style]}

@@ -14,3 +14,12 @@ export { TAMIL_NADU_SITE } from './sun-days';
 export { sunTimesOn, type Site, type SunTimes } from './sun-times';
 export { tamilDateOn, type TamilDate } from './tamil-calendar';
 export { resolveWallTime, type WallTimeResolution } from './zones';
+export { chartAt, moonPathBetween, type Chart, type MoonPath } from './chart';
+export {
+  poruthamOf,
+  type Couple,
+  type Grade,
+  type PoruthamItem,
+  type PoruthamKey,
+} from './porutham';
+export { rasiOfStar, type Star } from './stars';

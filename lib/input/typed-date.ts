@@ -1,6 +1,6 @@
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 
-import { dateFromParts, datePartsOf } from '@/lib/almanac/civil-date';
+import { dateFromParts } from '@/lib/almanac/civil-date';
 import { dateEntryText } from '@/lib/tamil/date-entry';
 
 import { parseTypedNumber } from './typed-number';
@@ -10,7 +10,7 @@ export type TypedDate = { day: string; month: number | null; year: string };
 export type DateRange = { first: string; last: string };
 
 export function typedDateOf(date: string): TypedDate {
-  const { year, month, day } = datePartsOf(date);
+  const [year, month, day] = date.split('-').map(Number);
   return { day: String(day), month, year: String(year) };
 }
 

@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { ALMANAC_DATES } from '@/lib/input/almanac-dates';
-import { wallTimeAt } from '@/lib/almanac/zones';
+import { civilDateAt } from '@/lib/almanac/zones';
 import { firstPlaceFor } from '@/lib/places/first-place';
 import type { Place } from '@/lib/places/place';
 
@@ -15,7 +15,7 @@ export const selectPlace: (state: AppState) => Place = createSelector(
 
 /** Today in the place's own zone. A phone with a wild clock gets the almanac's nearest day. */
 export function selectTodayAtPlace(state: AppState): string {
-  const today = wallTimeAt(state.clock.now, selectPlace(state).tzId).slice(0, 10);
+  const today = civilDateAt(state.clock.now, selectPlace(state).tzId);
   const { first, last } = ALMANAC_DATES;
   return [first, today, last].sort()[1];
 }

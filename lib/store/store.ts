@@ -11,6 +11,7 @@ import pLimit, { type LimitFunction } from 'p-limit';
 import type { ReminderScheduler } from '@/lib/reminder/scheduler';
 
 import { clockSlice } from './clock';
+import { familySlice } from './family';
 import { palanSlice } from './palan';
 import { preferencesSlice } from './preferences';
 import { reminderSlice } from './reminder';
@@ -18,6 +19,7 @@ import { storageHealthSlice } from './storage-health';
 
 const reducer = combineSlices(
   clockSlice,
+  familySlice,
   palanSlice,
   preferencesSlice,
   reminderSlice,

@@ -1,0 +1,46 @@
+import { randomUUID } from 'expo-crypto';
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useMemo, type ReactElement } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { useGuardedTask } from '@/components/ui/use-guarded-task';
+import { matchBlockOf, matchOf, type Role } from '@/lib/family/match';
+import { saveMatch } from '@/lib/family/records';
+import { selectProfile } from '@/lib/store/family';
+import { useAppDispatch, useAppSelector } from '@/lib/store/hooks';
+import { poruthamText } from '@/lib/tamil/porutham';
+import { storageText } from '@/lib/tamil/storage';
+
+import { MatchPage } from './MatchPage';
+
+export function NewMatchScreen(): ReactElement {
+  const dispatch = useAppDispatch();
+  const ids = useLocalSearchParams<Record<Role, string>>();
+  const bride = useAppSelector((state) => selectProfile(state, ids.bride));
+  const groom = useAppSelector((state) => selectProfile(state, ids.groom));
+  const match = useMemo(
+    () => (bride && groom && matchBlockOf(bride, groom) === null ? matchOf(bride, groom) : null),
+    [bride, groom],
+  );
+  const { status, run } = useGuardedTask();
+  if (match === null) return <Redirect href="/porutham" />;
+
+  const save = (): Promise<void> =>
+    dispatch(saveMatch({ ...match, id: randomUUID(), createdAt: Date.now() }));
+  return (
+    <MatchPage match={match}>
+      {status === 'failed' && <Notice kind="error" message={storageText.unsaved} />}
+      {status === 'done' ? (
+        <Notice kind="success" message={poruthamText.saved} />
+      ) : (
+        <Button
+          variant="confirm"
+          icon="bookmark-outline"
+          label={poruthamText.save}
+          onPress={() => run(save)}
+        />
+      )}
+    </MatchPage>
+  );
+}

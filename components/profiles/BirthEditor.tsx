@@ -1,0 +1,70 @@
+import { randomUUID } from 'expo-crypto';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+
+import { Page } from '@/components/shell/Page';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import { useGuardedTask } from '@/components/ui/use-guarded-task';
+import { checkBirthForm, type BirthForm } from '@/lib/family/birth-form';
+import type { Profile, ProfileDetails } from '@/lib/family/profile';
+import { saveProfile } from '@/lib/family/records';
+import { useAppDispatch, useAppSelector } from '@/lib/store/hooks';
+import { birthFormText, profileText } from '@/lib/tamil/profiles';
+import { storageText } from '@/lib/tamil/storage';
+
+import { BirthFields } from './BirthFields';
+import { LeaveGuard } from './LeaveGuard';
+
+type Props = {
+  title: string;
+  initial: BirthForm;
+  /** The profile being edited, if it is not a new one. */
+  saved?: Profile;
+  onSaved: (id: string) => void;
+};
+
+export function BirthEditor({ title, initial, saved, onSaved }: Props): ReactElement {
+  const dispatch = useAppDispatch();
+  const clock = useAppSelector((state) => state.clock);
+  const [form, setForm] = useState(initial);
+  const [id] = useState(() => saved?.id ?? randomUUID());
+  const [wasSubmitted, setWasSubmitted] = useState(false);
+  const { status, run } = useGuardedTask();
+  const { details, errors, asksOccurrence } = checkBirthForm(form, clock, saved);
+  const isChanged = JSON.stringify(form) !== JSON.stringify(initial);
+
+  // Leaves only after the render that lifts the guard.
+  const leave = useEffectEvent(() => onSaved(id));
+  useEffect(() => {
+    if (status === 'done') leave();
+  }, [status]);
+
+  const store = async (checked: ProfileDetails): Promise<void> => {
+    if (isChanged) await dispatch(saveProfile(id, checked));
+  };
+  const submit = (): void => {
+    setWasSubmitted(true);
+    if (details && status !== 'done') void run(() => store(details));
+  };
+
+  return (
+    <Page title={title}>
+      <BirthFields
+        form={form}
+        errors={wasSubmitted ? errors : {}}
+        asksOccurrence={asksOccurrence}
+        onChange={(change) => setForm((current) => ({ ...current, ...change }))}
+      />
+      {details && (
+        <Text testID="birth-readback" strong colour="accent" className="text-center">
+          {profileText.birth(details.birthLocal, details.timeKnown)}
+        </Text>
+      )}
+      {wasSubmitted && !details && <Notice kind="error" message={birthFormText.hasErrors} />}
+      {status === 'failed' && <Notice kind="error" message={storageText.unsaved} />}
+      <Button testID="save-profile" label={birthFormText.save} onPress={submit} />
+      <LeaveGuard hasUnsaved={isChanged && status !== 'done'} />
+    </Page>
+  );
+}

@@ -1,0 +1,27 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { BLANK_BIRTH_FORM } from '@/lib/family/birth-form';
+import { ROLES } from '@/lib/family/match';
+import { partnersChosen } from '@/lib/store/family';
+import { useAppDispatch } from '@/lib/store/hooks';
+import { profileText } from '@/lib/tamil/profiles';
+
+import { BirthEditor } from './BirthEditor';
+
+const GENDER_OF_ROLE = { bride: 'female', groom: 'male' } as const;
+
+/** With `?role=`, it was opened from the porutham screen, and returns there with the profile chosen. */
+export function NewProfileScreen(): ReactElement {
+  const dispatch = useAppDispatch();
+  const params = useLocalSearchParams<{ role?: string }>();
+  const role = ROLES.find((known) => known === params.role);
+
+  const moveOn = (id: string): void => {
+    if (role === undefined) return router.replace(`/profiles/${id}`);
+    dispatch(partnersChosen({ [role]: id }));
+    router.dismissTo('/porutham');
+  };
+  const initial = { ...BLANK_BIRTH_FORM, gender: role ? GENDER_OF_ROLE[role] : null };
+  return <BirthEditor title={profileText.add} initial={initial} onSaved={moveOn} />;
+}

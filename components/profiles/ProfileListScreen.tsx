@@ -1,0 +1,51 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { ListPage, Page } from '@/components/shell/Page';
+import { Button } from '@/components/ui/Button';
+import { EmptyBox } from '@/components/ui/EmptyBox';
+import { screenNames } from '@/lib/tamil/navigation';
+import { profileText } from '@/lib/tamil/profiles';
+
+import { ProfileRow } from './ProfileRow';
+import { useProfileSearch } from './use-profile-search';
+
+export function ProfileListScreen(): ReactElement {
+  const { profiles, searchBox } = useProfileSearch();
+  const add = {
+    testID: 'add-profile',
+    icon: 'add',
+    onPress: () => router.navigate('/profiles/new'),
+  } as const;
+
+  if (profiles.length === 0 && searchBox === null) {
+    return (
+      <Page isTab title={screenNames.profiles}>
+        <EmptyBox
+          icon="grid-outline"
+          title={profileText.emptyTitle}
+          detail={profileText.emptyDetail}
+        >
+          <Button {...add} label={profileText.addFirst} />
+        </EmptyBox>
+      </Page>
+    );
+  }
+
+  return (
+    <ListPage
+      isTab
+      title={screenNames.profiles}
+      data={profiles}
+      renderItem={({ item }) => (
+        <ProfileRow profile={item} onPress={() => router.navigate(`/profiles/${item.id}`)} />
+      )}
+      header={
+        <>
+          <Button {...add} label={profileText.add} />
+          {searchBox}
+        </>
+      }
+    />
+  );
+}

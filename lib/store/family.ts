@@ -1,0 +1,52 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import type { Role, SavedMatch } from '@/lib/family/match';
+import type { Profile } from '@/lib/family/profile';
+
+import type { AppState } from './store';
+
+type Records = { profiles: readonly Profile[]; matches: readonly SavedMatch[] };
+
+type FamilyState = {
+  status: 'unread' | 'reading' | 'ready' | 'unavailable';
+  records: Records;
+  /** The profile ids in the porutham screen's two slots. */
+  couple: Partial<Record<Role, string>>;
+};
+
+const initialState: FamilyState = {
+  status: 'unread',
+  records: { profiles: [], matches: [] },
+  couple: {},
+};
+
+export const familySlice = createSlice({
+  name: 'family',
+  initialState,
+  reducers: {
+    familyStatusChanged(state, { payload }: PayloadAction<FamilyState['status']>) {
+      state.status = payload;
+    },
+    // Frozen here, so that Immer does not walk thousands of records on each save.
+    recordsChanged: (state, { payload }: PayloadAction<Records>): FamilyState => ({
+      status: 'ready',
+      couple: state.couple,
+      records: Object.freeze(payload),
+    }),
+    partnersChosen(state, { payload }: PayloadAction<FamilyState['couple']>) {
+      Object.assign(state.couple, payload);
+    },
+  },
+});
+
+export const { familyStatusChanged, recordsChanged, partnersChosen } = familySlice.actions;
+
+export function selectProfile({ family }: AppState, id?: string): Profile | undefined {
+  return id === undefined
+    ? undefined
+    : family.records.profiles.find((profile) => profile.id === id);
+}
+
+export function selectPartner(state: AppState, role: Role): Profile | undefined {
+  return selectProfile(state, state.family.couple[role]);
+}

@@ -1,0 +1,41 @@
+import * as fc from 'fast-check';
+
+import { chartAt, moonPathBetween, rasiOfStar } from '@/lib/almanac';
+import { degreesBetween } from '@/lib/almanac/angles';
+import { DAY_MS, dayNumberOf } from '@/lib/almanac/civil-date';
+
+import charts from '../reference/charts.json';
+import { anyDate, anySite } from './samples';
+
+test('every reference chart has its lagnam within 3″, and the right rasis, star and padam', () => {
+  for (const reference of charts.cases) {
+    const chart = chartAt(Date.parse(reference.utc), reference);
+    const lagnam = (chart.lagnaRasi - 1) * 30 + chart.lagnaDeg;
+    expect(Math.abs(degreesBetween(lagnam, reference.ascendant)) * 3600).toBeLessThanOrEqual(3);
+    const [moon] = reference.moon;
+    expect(chart).toMatchObject({
+      lagnaRasi: Math.floor(reference.ascendant / 30) + 1,
+      moonNakshatra: Math.floor(moon / (40 / 3)) + 1,
+      padam: Math.floor((moon % (40 / 3)) / (10 / 3)) + 1,
+    });
+    for (const { graha, rasi, deg } of chart.planets.slice(0, 8)) {
+      expect((rasi - 1) * 30 + deg).toBeCloseTo(reference[graha][0], 1);
+    }
+  }
+});
+
+test('anywhere and at any time, the star agrees with the Moon’s rasi and lies on that day’s path', () => {
+  fc.assert(
+    fc.property(anyDate, fc.nat(DAY_MS), anySite, (date, sinceMidnight, site) => {
+      const midnight = dayNumberOf(date) * DAY_MS;
+      const { moonNakshatra, padam, planets, lagnaDeg } = chartAt(midnight + sinceMidnight, site);
+      const path = moonPathBetween(midnight, midnight + DAY_MS);
+      expect(rasiOfStar({ nakshatra: moonNakshatra, padam })).toBe(planets[1].rasi);
+      expect(path.nakshatras).toContain(moonNakshatra);
+      expect(path.nakshatras.length).toBeLessThanOrEqual(3);
+      expect(path.rasis).toContain(planets[1].rasi);
+      expect(lagnaDeg >= 0 && lagnaDeg < 30).toBe(true);
+    }),
+    { seed: 4 },
+  );
+});

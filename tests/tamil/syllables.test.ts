@@ -1,0 +1,9 @@
+import { syllablesOf } from '@/lib/tamil/syllables';
+
+import syllables from '../reference/syllables.json';
+
+test('all 108 syllables match the reference', () => {
+  const ours = syllables.cases.map(({ nakshatra, padam }) => syllablesOf(nakshatra)[padam - 1]);
+  expect(ours).toHaveLength(108);
+  expect(ours).toEqual(syllables.cases.map(({ syllableTa }) => syllableTa));
+});
