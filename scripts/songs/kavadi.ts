@@ -11,7 +11,7 @@ export const kavadi: Tune = {
   raga: { S: 0, R: 2, G: 4, P: 7, D: 9 },
   sa: 67,
   program: 110,
-  volumes: { lead: 115, drone: 52, drums: 82 },
+  volumes: { lead: 127, drone: 45, drums: 64 },
   pulsesPerBar: 8,
   sections: [
     {
