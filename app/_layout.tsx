@@ -1,7 +1,6 @@
 import '../global.css';
 
 import { useState, type ReactElement } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Provider } from 'react-redux';
 
 import { AppFrame } from '@/components/shell/AppFrame';
@@ -13,10 +12,8 @@ export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
 export default function RootLayout(): ReactElement {
   const [store] = useState(() => createAppStore(deviceScheduler));
   return (
-    <GestureHandlerRootView>
-      <Provider store={store}>
-        <AppFrame />
-      </Provider>
-    </GestureHandlerRootView>
+    <Provider store={store}>
+      <AppFrame />
+    </Provider>
   );
 }

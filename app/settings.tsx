@@ -2,7 +2,9 @@ import type { ReactElement } from 'react';
 
 import { ReminderRow } from '@/components/reminder/ReminderRow';
 import { AboutCard } from '@/components/settings/AboutCard';
+import { CreditsCard } from '@/components/settings/CreditsCard';
 import { PlaceCard } from '@/components/settings/PlaceCard';
+import { ThemeCard } from '@/components/settings/ThemeCard';
 import { Page } from '@/components/shell/Page';
 import { Card } from '@/components/ui/Card';
 import { screenNames } from '@/lib/tamil/navigation';
@@ -14,7 +16,9 @@ export default function SettingsRoute(): ReactElement {
       <Card>
         <ReminderRow />
       </Card>
+      <ThemeCard />
       <AboutCard />
+      <CreditsCard />
     </Page>
   );
 }

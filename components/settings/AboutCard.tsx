@@ -8,7 +8,10 @@ export function AboutCard(): ReactElement {
   return (
     <Card heading={settingsText.aboutHeading}>
       <CardBody>
-        <Text>{settingsText.palanOrigin}</Text>
+        <Text strong>{settingsText.promise}</Text>
+        {settingsText.about.map((paragraph) => (
+          <Text key={paragraph}>{paragraph}</Text>
+        ))}
       </CardBody>
     </Card>
   );

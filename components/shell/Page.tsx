@@ -1,5 +1,6 @@
+import { useIsFocused } from 'expo-router';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 
 import { CardList, type CardListProps } from '@/components/ui/CardList';
 
@@ -10,6 +11,8 @@ type PageProps = PropsWithChildren<TitleBarProps>;
 
 // The bottom clears the part of the tab pill that floats over the page.
 const CONTENT_PADDING = { padding: 16, paddingBottom: 48 };
+
+const LONG_LIST = 30;
 
 function PageFrame({ children, ...titleBar }: PageProps): ReactElement {
   return (
@@ -44,9 +47,12 @@ export function ListPage<Item>({
   isTab,
   ...list
 }: TitleBarProps & CardListProps<Item>): ReactElement {
+  const isFocused = useIsFocused();
+  // In a browser a covered screen has no size, so every row would seem to fit and be drawn.
+  const mustRest = Platform.OS === 'web' && !isFocused && (list.data?.length ?? 0) > LONG_LIST;
   return (
     <PageFrame title={title} isTab={isTab}>
-      <CardList contentContainerStyle={CONTENT_PADDING} {...list} />
+      {!mustRest && <CardList contentContainerStyle={CONTENT_PADDING} {...list} />}
     </PageFrame>
   );
 }

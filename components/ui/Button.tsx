@@ -34,7 +34,7 @@ export function Button({
       accessibilityLabel={label}
       {...props}
       className={clsx(
-        'min-h-12 flex-row items-center justify-center gap-2 rounded-lg border px-3 py-2 active:opacity-70',
+        'min-h-12 max-w-full flex-row items-center justify-center gap-2 rounded-lg border px-3 py-2 active:opacity-70',
         box,
         props.disabled && 'opacity-50',
         className,

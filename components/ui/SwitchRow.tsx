@@ -38,8 +38,10 @@ export function SwitchRow({ label, detail, value, onChange, testID }: Props): Re
         hitSlop={12}
         trackColor={{ false: palette.outline, true: palette.accent }}
         ios_backgroundColor={palette.outline}
-        thumbColor={value ? palette.saffron : palette['on-hero']}
-        {...Platform.select({ web: { activeThumbColor: palette.saffron, style: { height: 30 } } })}
+        thumbColor={value ? palette['on-accent'] : palette['on-hero']}
+        {...Platform.select({
+          web: { activeThumbColor: palette['on-accent'], style: { height: 30 } },
+        })}
       />
     </View>
   );

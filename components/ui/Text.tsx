@@ -34,7 +34,7 @@ export function Text({
     <NativeText
       allowFontScaling={size !== 'tab' && size !== 'grid'}
       {...props}
-      className={clsx(SIZES[size], strong ? 'font-strong' : 'font-regular', className)}
+      className={clsx('min-w-0', SIZES[size], strong ? 'font-strong' : 'font-regular', className)}
       style={[{ color: palette[colour] }, style]}
     />
   );

@@ -10,7 +10,7 @@ import { Busy } from '../Busy';
 import { Button } from '../Button';
 import { Notice } from '../Notice';
 import { SystemSettingsButton } from '../SystemSettingsButton';
-import type { CityList } from './use-city-list';
+import type { CityList } from './CityListGate';
 
 type Props = { cities: CityList; onPick: (place: Place) => void };
 

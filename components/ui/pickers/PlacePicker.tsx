@@ -1,16 +1,12 @@
 import { useCallback, useState, type ReactElement } from 'react';
 
 import { whereabouts, type Place } from '@/lib/places/place';
-import { commonText } from '@/lib/tamil/common';
 import { placeText } from '@/lib/tamil/places';
 
-import { Busy } from '../Busy';
-import { Button } from '../Button';
-import { Notice } from '../Notice';
 import { PickerButton } from '../PickerButton';
 import { Sheet } from '../Sheet';
+import { CityListGate } from './CityListGate';
 import { PlaceSearch } from './PlaceSearch';
-import { useCityList } from './use-city-list';
 
 type Props = {
   label: string;
@@ -21,7 +17,6 @@ type Props = {
 
 export function PlacePicker({ label, place, onPick, offersLocation = false }: Props): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
-  const { cities, retry } = useCityList();
   const pick = useCallback(
     (picked: Place) => {
       setIsOpen(false);
@@ -42,15 +37,11 @@ export function PlacePicker({ label, place, onPick, offersLocation = false }: Pr
       />
       {isOpen && (
         <Sheet tall title={label} onClose={() => setIsOpen(false)}>
-          {cities === 'loading' && <Busy />}
-          {cities === 'failed' && (
-            <Notice kind="error" message={placeText.listFailed}>
-              <Button label={commonText.retry} onPress={retry} />
-            </Notice>
-          )}
-          {typeof cities === 'object' && (
-            <PlaceSearch cities={cities} offersLocation={offersLocation} onPick={pick} />
-          )}
+          <CityListGate>
+            {(cities) => (
+              <PlaceSearch cities={cities} offersLocation={offersLocation} onPick={pick} />
+            )}
+          </CityListGate>{' '}
         </Sheet>
       )}
     </>

@@ -10,7 +10,7 @@ import { Notice } from '../Notice';
 import { Text } from '../Text';
 import { TextBox } from '../TextBox';
 import { LocateButton } from './LocateButton';
-import type { CityList } from './use-city-list';
+import type { CityList } from './CityListGate';
 
 type Props = { cities: CityList; offersLocation: boolean; onPick: (place: Place) => void };
 

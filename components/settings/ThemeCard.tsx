@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+
+import { Card, CardBody } from '@/components/ui/Card';
+import { Choices, optionsOf } from '@/components/ui/Choices';
+import { useAppDispatch, useAppSelector } from '@/lib/store/hooks';
+import { setPreference } from '@/lib/store/preferences';
+import { settingsText } from '@/lib/tamil/settings';
+
+export function ThemeCard(): ReactElement {
+  const dispatch = useAppDispatch();
+  const theme = useAppSelector((state) => state.preferences.theme);
+  return (
+    <Card heading={settingsText.themeHeading}>
+      <CardBody>
+        <Choices
+          label={settingsText.themeHeading}
+          options={optionsOf(settingsText.themes)}
+          value={theme}
+          onChange={(picked) => dispatch(setPreference('theme', picked))}
+        />
+      </CardBody>
+    </Card>
+  );
+}

@@ -1,0 +1,62 @@
+import { expect, test } from '@playwright/test';
+
+import { auditScreen } from './support/audit';
+import { tourTheApp } from './support/tour';
+
+// Sheets fade in and out; contrast is only meaningful once they have settled.
+const FADE_MS = 400;
+
+test.describe.configure({ timeout: 400_000 });
+
+for (const [width, theme, textSize] of [
+  [320, 'light', '100%'],
+  [320, 'dark', '150%'],
+  [390, 'dark', '100%'],
+  [390, 'light', '150%'],
+  [820, 'light', '100%'],
+  [820, 'dark', '150%'],
+] as const) {
+  test(`every screen is legible and usable at ${width} wide, ${theme}, text ${textSize}`, async ({
+    page,
+  }, info) => {
+    await page.setViewportSize({ width, height: width === 320 ? 640 : 844 });
+    await page.addInitScript((size) => {
+      addEventListener('DOMContentLoaded', () => (document.documentElement.style.fontSize = size));
+    }, textSize);
+    await page.goto('/settings');
+    await page
+      .getByRole('radio')
+      .nth(theme === 'dark' ? 1 : 0)
+      .click();
+
+    const faults: string[] = [];
+    page.on('pageerror', ({ message }) => faults.push(message));
+    await tourTheApp(page, async (name) => {
+      await page.waitForTimeout(FADE_MS);
+      await page.screenshot({ path: info.outputPath(`${name}.png`) });
+      faults.push(...(await auditScreen(page)).map((fault) => `${name}: ${fault}`));
+    });
+    expect(faults).toEqual([]);
+  });
+}
+
+test('with no network every screen works, and the palan is the only thing asked for', async ({
+  page,
+  baseURL,
+}) => {
+  const beyondOwnFiles = new Set<string>();
+  await page.route('**', (route) => {
+    const request = route.request();
+    const { origin, pathname, search } = new URL(request.url());
+    const isOwnFile =
+      origin === baseURL && request.method() === 'GET' && !pathname.startsWith('/palan/');
+    if (isOwnFile) return route.continue();
+    beyondOwnFiles.add(
+      `${request.method()} ${origin}${pathname.replace(/[\d-]{10}/, 'DATE')}${search}`,
+    );
+    return route.abort('internetdisconnected');
+  });
+  await tourTheApp(page, async () => {});
+  expect([...beyondOwnFiles]).toEqual([`GET ${baseURL}/palan/DATE.json`]);
+  expect(await page.context().cookies()).toEqual([]);
+});

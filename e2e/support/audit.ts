@@ -1,0 +1,58 @@
+import type { Page } from '@playwright/test';
+import axe from 'axe-core';
+
+/** Runs in the page: what is clipped, too small to touch, or in English. */
+function findLayoutFaults() {
+  const faults: string[] = [];
+  const root = [...document.querySelectorAll('[role=dialog]')].pop() ?? document.body;
+  const isShown = (element: Element) =>
+    element.checkVisibility() && !element.closest('[aria-hidden=true]');
+
+  const texts = document.createTreeWalker(root, NodeFilter.SHOW_TEXT);
+  while (texts.nextNode()) {
+    const node = texts.currentNode;
+    const parent = node.parentElement!;
+    const text = node.textContent!.trim();
+    if (text === '' || !isShown(parent)) continue;
+    if (
+      /[A-Za-z]{2}/.test(text) &&
+      !parent.closest('[data-testid=credits], [data-testid=place-results]')
+    ) {
+      faults.push(`English: ${text}`);
+    }
+    if (!getComputedStyle(parent).fontFamily.includes('NotoSansTamil'))
+      faults.push(`Font: ${text}`);
+
+    const range = document.createRange();
+    range.selectNodeContents(node);
+    const box = range.getBoundingClientRect();
+    for (let frame: Element | null = parent; frame; frame = frame.parentElement) {
+      const { left, right } = frame.getBoundingClientRect();
+      const clips = frame === document.body || getComputedStyle(frame).overflowX !== 'visible';
+      if (clips && (box.left < left - 1 || box.right > right + 1)) faults.push(`Clipped: ${text}`);
+    }
+  }
+
+  for (const control of root.querySelectorAll(
+    'input, [role=button], [role=tab], [role=radio], [role=slider]',
+  )) {
+    if (!isShown(control)) continue;
+    const { width, height } = control.getBoundingClientRect();
+    const name = control.getAttribute('aria-label') ?? control.textContent!;
+    if (Math.min(width, height) < 43.5) faults.push(`Small: ${name}`);
+    if (!/[\u0B80-\u0BFF\d]/.test(name))
+      faults.push(`Unlabelled: ${control.outerHTML.slice(0, 80)}`);
+  }
+  return [...new Set(faults)];
+}
+
+export async function auditScreen(page: Page) {
+  await page.evaluate(axe.source);
+  const serious = await page.evaluate(async () => {
+    const { violations } = await (window as any).axe.run();
+    return violations
+      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+      .map(({ id, nodes }) => `axe ${id}: ${nodes[0].html.slice(0, 160)}`);
+  });
+  return [...serious, ...(await page.evaluate(findLayoutFaults))];
+}

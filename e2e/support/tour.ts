@@ -1,0 +1,78 @@
+import { expect, type Page } from '@playwright/test';
+
+import { recordNotifications, tap } from './browser';
+import { addProfile, ARUN, choose, fillBirthForm, MEENA, runPorutham, shown } from './profiles';
+
+/** Uses every screen as a person would, and calls `look` at each thing worth seeing. */
+export async function tourTheApp(page: Page, look: (name: string) => Promise<void>) {
+  const visit = async (url: string, readyTestId: string) => {
+    await page.goto(url);
+    await expect(shown(page, readyTestId).first()).toBeVisible();
+  };
+  await recordNotifications(page, 'granted');
+
+  await visit('/', 'home-festival');
+  await look('home-first');
+  await visit('/rasi-palan', 'rasi-card-8');
+  await page.getByTestId('choose-rasi-8').click();
+  await look('rasi-palan');
+  await visit('/', 'home-festival');
+  await look('home');
+  await visit('/reminder', 'reminder-preview');
+  await page.getByRole('switch').click();
+  await expect(page.getByTestId('reminder-next')).toBeVisible();
+  await look('reminder');
+
+  await visit('/panchangam', 'fact-karanam');
+  await tap(page, 'அடுத்த நாள்');
+  await look('panchangam');
+  await page.getByTestId('date-picker').click();
+  await tap(page, /^மாதம், /);
+  await look('date-sheet');
+  await tap(page, 'மூடுக');
+  await page.getByTestId('place-picker').click();
+  await page.getByTestId('place-search').fill('tiru');
+  await expect(page.getByTestId('place-results')).toBeVisible();
+  await look('place-sheet');
+  await page.getByTestId('place-search').fill('toronto');
+  await tap(page, /^டொ.*கனடா$/);
+
+  await visit('/festivals', 'festival-pongal');
+  await look('festivals');
+  await page.getByTestId('festival-pongal').click();
+  await look('festival');
+
+  await visit('/profiles', 'add-profile');
+  await look('profiles-empty');
+  await visit('/profiles/new', 'save-profile');
+  await page.getByTestId('save-profile').click();
+  await look('form-errors');
+  await fillBirthForm(page, { ...MEENA, date: ['5', 'பிப்ரவரி', '1962'], time: ['காலை', '6', '0'] });
+  await page.getByTestId('save-profile').click();
+  await expect(page.getByTestId('rasi-square')).toBeVisible();
+  await look('chart');
+  await tap(page, 'நீக்குக');
+  await look('delete-sheet');
+  await addProfile(page, { ...ARUN, name: 'அ'.repeat(60), time: null });
+  await visit('/profiles', 'profile-row');
+  await look('profiles');
+
+  await runPorutham(page, MEENA.name, 'அஅ');
+  await tap(page, 'முடிவைச் சேமிக்க');
+  await look('porutham-result');
+  await visit('/porutham', 'history-row');
+  await look('porutham');
+
+  await visit('/names', 'pick-nakshatra');
+  await page.getByTestId('pick-nakshatra').click();
+  await look('star-sheet');
+  await choose(page, 'உத்திரட்டாதி');
+  await choose(page, '2');
+  await look('names');
+
+  await page.goto('/more');
+  await expect(page.getByRole('button', { name: 'அமைப்புகள்' })).toBeVisible();
+  await look('more');
+  await visit('/settings', 'credits');
+  await look('settings');
+}
