@@ -15,6 +15,7 @@ import { familySlice } from './family';
 import { palanSlice } from './palan';
 import { preferencesSlice } from './preferences';
 import { reminderSlice } from './reminder';
+import { slideshowSlice } from './slideshow';
 import { storageHealthSlice } from './storage-health';
 
 const reducer = combineSlices(
@@ -23,6 +24,7 @@ const reducer = combineSlices(
   palanSlice,
   preferencesSlice,
   reminderSlice,
+  slideshowSlice,
   storageHealthSlice,
 );
 

@@ -30,3 +30,30 @@ jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 jest.mock('react-native-view-shot', () => ({
   captureRef: jest.fn(async () => 'file:///cache/picture.png'),
 }));
+jest.mock('expo-image-picker', () => ({
+  launchImageLibraryAsync: jest.fn(async () => ({ canceled: true, assets: null })),
+}));
+jest.mock('expo-document-picker', () => ({
+  getDocumentAsync: jest.fn(async () => ({ canceled: true, assets: null })),
+}));
+jest.mock('expo-media-library', () => ({
+  Asset: { create: jest.fn() },
+  requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
+}));
+jest.mock('expo-audio', () => ({
+  setAudioModeAsync: jest.fn(),
+  createAudioPlayer: jest.fn(() => {
+    let report: any;
+    return {
+      addListener: (_: string, listener: unknown) => {
+        report = listener;
+        return { remove: jest.fn() };
+      },
+      seekTo: jest.fn(async () => {}),
+      play: () => report({ playing: true, isLoaded: true, error: null }),
+      pause: jest.fn(),
+      remove: jest.fn(),
+      release: jest.fn(),
+    };
+  }),
+}));

@@ -1,0 +1,1 @@
+export { SlideshowLoader as default } from '@/components/slideshow/SlideshowLoader';

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+
+import { Busy } from '@/components/ui/Busy';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { EmptyBox } from '@/components/ui/EmptyBox';
+import { Text } from '@/components/ui/Text';
+import { selectDraft } from '@/lib/slideshow/draft-store';
+import { addPhotos } from '@/lib/slideshow/picking';
+import { useAppDispatch, useAppSelector } from '@/lib/store/hooks';
+import { slideshowText } from '@/lib/tamil/slideshow';
+
+import { PhotoList } from './PhotoList';
+import { ProblemNotice } from './ProblemNotice';
+import { StepButtons } from './StepButtons';
+
+export function PhotosStep(): ReactElement {
+  const dispatch = useAppDispatch();
+  const count = useAppSelector((state) => selectDraft(state).photoUris.length);
+  const isAdding = useAppSelector((state) => state.slideshow.task === 'photos');
+
+  const adder = isAdding ? (
+    <Busy label={slideshowText.addingPhotos} />
+  ) : (
+    <Button
+      testID="slideshow-add-photos"
+      variant={count === 0 ? 'main' : 'outline'}
+      icon="add"
+      label={slideshowText.addPhotos}
+      onPress={() => dispatch(addPhotos())}
+    />
+  );
+
+  return (
+    <>
+      <ProblemNotice />
+      {count === 0 ? (
+        <EmptyBox
+          icon="images-outline"
+          title={slideshowText.noPhotos}
+          detail={slideshowText.noPhotosDetail}
+        >
+          {adder}
+        </EmptyBox>
+      ) : (
+        <>
+          {adder}
+          {count > 1 && <Text colour="quiet">{slideshowText.reorderHint}</Text>}
+          <Card heading={slideshowText.photoCount(count)}>
+            <PhotoList />
+          </Card>
+          <StepButtons />
+        </>
+      )}
+    </>
+  );
+}

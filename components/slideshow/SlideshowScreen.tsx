@@ -1,0 +1,50 @@
+import { useEffect, type ReactElement } from 'react';
+
+import { Page } from '@/components/shell/Page';
+import { Notice } from '@/components/ui/Notice';
+import { openDraft } from '@/lib/slideshow/draft-store';
+import { chosenTrack } from '@/lib/slideshow/songs';
+import { studio } from '@/lib/slideshow/studio';
+import { useAppDispatch, useAppSelector } from '@/lib/store/hooks';
+import { slideshowText } from '@/lib/tamil/slideshow';
+import { storageText } from '@/lib/tamil/storage';
+
+import { PhotosStep } from './PhotosStep';
+import { SongStep } from './SongStep';
+import { StepHeading } from './StepHeading';
+import { TrimStep } from './TrimStep';
+import { VideoStep } from './VideoStep';
+import { WaitingPage } from './WaitingPage';
+
+export function SlideshowScreen(): ReactElement {
+  const dispatch = useAppDispatch();
+  const draft = useAppSelector((state) => state.slideshow.draft);
+  const isUnavailable = useAppSelector((state) => state.slideshow.isUnavailable);
+  useEffect(() => void dispatch(openDraft()), [dispatch]);
+
+  if (!draft) {
+    return (
+      <WaitingPage
+        failure={isUnavailable ? storageText.unavailable : null}
+        onRetry={() => dispatch(openDraft())}
+      />
+    );
+  }
+
+  const { step } = draft;
+  const track = chosenTrack(draft);
+  const obstacle = studio.obstacle();
+  return (
+    // The key brings each step in scrolled to its top.
+    <Page key={step} title={slideshowText.title}>
+      <StepHeading step={step} />
+      {step === 'photos' && obstacle && (
+        <Notice kind="warning" message={slideshowText.problems[obstacle]} />
+      )}
+      {step === 'photos' && <PhotosStep />}
+      {(step === 'song' || (step !== 'photos' && !track)) && <SongStep />}
+      {step === 'trim' && track && <TrimStep track={track} />}
+      {step === 'video' && track && <VideoStep track={track} />}
+    </Page>
+  );
+}

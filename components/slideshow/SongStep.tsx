@@ -1,0 +1,86 @@
+import { clsx } from 'clsx';
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { Busy } from '@/components/ui/Busy';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { selectDraft } from '@/lib/slideshow/draft-store';
+import { chooseTrack } from '@/lib/slideshow/editing';
+import { addOwnTrack } from '@/lib/slideshow/picking';
+import { tracksOnOffer } from '@/lib/slideshow/songs';
+import { useAppDispatch, useAppSelector } from '@/lib/store/hooks';
+import { formatTrackTime, slideshowText } from '@/lib/tamil/slideshow';
+
+import { ProblemNotice } from './ProblemNotice';
+import { StepButtons } from './StepButtons';
+import { usePlayback } from './use-playback';
+
+export function SongStep(): ReactElement {
+  const dispatch = useAppDispatch();
+  const draft = useAppSelector(selectDraft);
+  const isReading = useAppSelector((state) => state.slideshow.task === 'track');
+  const playback = usePlayback(0);
+
+  const rows = tracksOnOffer(draft).map((track) => {
+    const isChosen = track.uri === draft.audioUri;
+    const isPlaying = track === playback.track;
+    const kind = track.raga ? slideshowText.instrumental(track.raga) : slideshowText.ownTrack;
+    const detail = `${kind} · ${formatTrackTime(track.durationMs)}`;
+    return (
+      <View
+        key={track.uri}
+        className={clsx(
+          '-mt-px flex-row items-center border-t border-rule pr-1',
+          isChosen && 'bg-accent-wash',
+        )}
+      >
+        <Pressable
+          testID={`slideshow-${track.uri}`}
+          role="radio"
+          aria-checked={isChosen}
+          accessibilityLabel={`${track.title}, ${detail}`}
+          onPress={() => dispatch(chooseTrack(track.uri))}
+          className="flex-1 flex-row items-center gap-2 py-3 pl-3 active:opacity-70"
+        >
+          <Icon name={isChosen ? 'radio-button-on' : 'radio-button-off'} />
+          <View className="flex-1">
+            <Text strong>{track.title}</Text>
+            <Text size="caption" colour="quiet">
+              {detail}
+            </Text>
+          </View>
+        </Pressable>
+        <IconButton
+          icon={isPlaying ? 'stop' : 'play'}
+          label={`${track.title}: ${isPlaying ? slideshowText.stop : slideshowText.listen}`}
+          onPress={() => playback.toggle(track)}
+        />
+      </View>
+    );
+  });
+
+  return (
+    <>
+      <Card role="radiogroup" accessibilityLabel={slideshowText.songs}>
+        {rows}
+      </Card>
+      <ProblemNotice />
+      {isReading ? (
+        <Busy label={slideshowText.readingTrack} />
+      ) : (
+        <Button
+          testID="slideshow-add-track"
+          variant="outline"
+          icon="folder-open-outline"
+          label={slideshowText.addTrack}
+          onPress={() => dispatch(addOwnTrack())}
+        />
+      )}
+      <StepButtons />
+    </>
+  );
+}

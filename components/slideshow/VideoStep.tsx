@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { Card, CardBody } from '@/components/ui/Card';
+import type { Track } from '@/lib/slideshow/draft';
+import { selectDraft } from '@/lib/slideshow/draft-store';
+import { useAppSelector } from '@/lib/store/hooks';
+import { slideshowText } from '@/lib/tamil/slideshow';
+
+import { ExportActions } from './ExportActions';
+import { ExportProgress } from './ExportProgress';
+import { ProblemNotice } from './ProblemNotice';
+import { SlidePreview } from './SlidePreview';
+import { StepButtons } from './StepButtons';
+import { usePlayback } from './use-playback';
+
+export function VideoStep({ track }: { track: Track }): ReactElement {
+  const { trimStartMs, status } = useAppSelector(selectDraft);
+  const isExporting = useAppSelector((state) => state.slideshow.task === 'export');
+  const playback = usePlayback(trimStartMs);
+
+  const preview = (
+    <Card>
+      <CardBody>
+        <SlidePreview startedAt={playback.heardAt} />
+        <Button
+          testID="slideshow-play"
+          variant="outline"
+          icon={playback.track ? 'stop' : 'play'}
+          label={playback.track ? slideshowText.stop : slideshowText.watch}
+          onPress={() => playback.toggle(track)}
+        />
+      </CardBody>
+    </Card>
+  );
+
+  // Once an export has begun its state comes first, or the preview would hide it on a small phone.
+  return (
+    <>
+      {status === 'draft' && preview}
+      <ProblemNotice />
+      {isExporting ? <ExportProgress /> : <ExportActions />}
+      {(status === 'done' || status === 'failed') && preview}
+      <StepButtons />
+    </>
+  );
+}

@@ -1,0 +1,230 @@
+import fs from 'node:fs';
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAudioPlayer } from 'expo-audio';
+import { launchImageLibraryAsync } from 'expo-image-picker';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { Linking } from 'react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { commonText } from '@/lib/tamil/common';
+import { slideshowText as text } from '@/lib/tamil/slideshow';
+
+import { healStorage, press, pressLabel, relaunch, setAppState, type, wait } from '../support/app';
+import { disk, filesIn } from './disk-stand-in';
+import { COLOURS, ffmpeg, makePhoto, makeTrack, probe } from './media';
+import {
+  DRAFT_KEY,
+  expectProblem,
+  inCache,
+  isShown,
+  keptFile,
+  pickPhotoFiles,
+  pickPhotos,
+  pickTrack,
+  reachSongStep,
+  reachTrimStep,
+  reachVideoStep,
+  storedDraft,
+  openMakerBeforeEach,
+} from './steps';
+
+openMakerBeforeEach();
+
+async function drag(gestureId: string, translation: object) {
+  act(() => fireGestureHandler(getByGestureTestId(gestureId), [{}, translation, translation]));
+  await wait();
+}
+
+describe('photos', () => {
+  test('are fitted, kept outside the cache, and reordered by button or drag', async () => {
+    await pickPhotos(4);
+    const [a, b, c, d] = (await storedDraft()).photoUris;
+    expect(probe(await keptFile(a)).video).toMatchObject({ width: 1080, height: 810 });
+    expect(filesIn('cache')).toEqual([]);
+
+    await pressLabel(text.moveDown(1));
+    await drag('drag-photo-4', { translationY: -160 });
+    expect((await storedDraft()).photoUris).toEqual([b, d, a, c]);
+    await drag('drag-photo-1', { translationY: 9000 });
+    await pressLabel(text.removePhoto(2));
+    expect((await storedDraft()).photoUris).toEqual([d, c, b]);
+    expect(filesIn('documents')).toHaveLength(3);
+  });
+
+  test('one is too few and 21 too many, and the draft is kept', async () => {
+    await pickPhotos(1);
+    await press('slideshow-next');
+    expectProblem('too-few-photos');
+    await pickPhotos(20);
+    expectProblem('too-many-photos');
+    expect(launchImageLibraryAsync).toHaveBeenLastCalledWith(
+      expect.objectContaining({ selectionLimit: 19 }),
+    );
+    expect(await storedDraft()).toMatchObject({ step: 'photos', photoUris: [expect.any(String)] });
+  });
+
+  test('a corrupt one is named, and the others are added', async () => {
+    fs.writeFileSync(inCache('உடைந்தது.jpg'), 'not a photo');
+    await pickPhotoFiles([inCache('உடைந்தது.jpg'), makePhoto(inCache('good.jpg'), COLOURS[0])]);
+    expectProblem('unreadable-photo');
+    expect(screen.getByText('உடைந்தது.jpg')).toBeTruthy();
+    expect((await storedDraft()).photoUris).toHaveLength(1);
+  });
+
+  test('a full disk is named as the cause', async () => {
+    disk.freeBytes = 1000;
+    await pickPhotos(2);
+    expectProblem('disk-full');
+  });
+
+  test('closing the picker is no error, and a refusal offers the settings', async () => {
+    await press('slideshow-add-photos');
+    expect(isShown('slideshow-problem')).toBe(false);
+    jest
+      .mocked(launchImageLibraryAsync)
+      .mockRejectedValueOnce(new Error('User rejected permissions'));
+    await press('slideshow-add-photos');
+    await press('slideshow-settings-link');
+    expect(Linking.openSettings).toHaveBeenCalled();
+  });
+});
+
+describe('the song', () => {
+  test("one's own is measured, drawn and kept; a short one loops", async () => {
+    await reachSongStep();
+    await press('slideshow-next');
+    expectProblem('no-song');
+    ffmpeg(['-f', 'lavfi', '-i', 'sine=d=6,apad=whole_dur=12', inCache('என் "பாடல்" 5%.m4a')]);
+    await pickTrack(inCache('என் "பாடல்" 5%.m4a'));
+    const { ownTrack, audioUri } = await storedDraft();
+    expect(ownTrack).toMatchObject({ uri: audioUri, title: 'என் "பாடல்" 5%' });
+    expect(ownTrack.durationMs / 1000).toBeCloseTo(12, 1);
+    expect([ownTrack.bars[15] > 95, ownTrack.bars[45]]).toEqual([true, 0]);
+    expect(filesIn('cache')).toEqual([]);
+
+    await press('slideshow-next');
+    await press('slideshow-play');
+    expect(screen.getByText(text.loops)).toBeTruthy();
+    expect(jest.mocked(createAudioPlayer).mock.results[0].value.loop).toBe(true);
+  });
+
+  const generated = (source: string) => (file: string) =>
+    ffmpeg(['-f', 'lavfi', '-i', source, file]);
+  test.each([
+    ['no-audio', 'notes.mp3', (file: string) => fs.writeFileSync(file, 'words')],
+    ['no-audio', 'silent-film.mp4', generated('color=d=1')],
+    ['track-too-long', 'long.wav', generated('sine=r=1000:d=3602')],
+    [
+      'track-too-large',
+      'large.wav',
+      (file: string) => fs.truncateSync(makeTrack(file, 1), 201 * 2 ** 20),
+    ],
+  ] as const)('%s: %s is refused, and the earlier choice stays', async (kind, name, make) => {
+    await reachSongStep();
+    await press('slideshow-song:kavadi');
+    make(inCache(name));
+    await pickTrack(inCache(name));
+    expectProblem(kind);
+    expect(await storedDraft()).toMatchObject({ audioUri: 'song:kavadi', ownTrack: null });
+    expect(filesIn('cache')).toEqual([]);
+  });
+});
+
+test('the start is typed, stepped or dragged, and never passes the last that fits', async () => {
+  await reachTrimStep();
+  await type(text.seconds, '45');
+  await pressLabel(text.secondLater);
+  expect(screen.getByTestId('slideshow-window')).toHaveTextContent('0:46 – 1:16');
+
+  await type(text.minutes, '9');
+  await press('slideshow-next');
+  expect(await storedDraft()).toMatchObject({ step: 'trim', trimStartMs: 46_000 });
+
+  const waveform = screen.getByTestId('slideshow-waveform');
+  fireEvent(waveform, 'layout', { nativeEvent: { layout: { width: 300 } } });
+  await wait();
+  await drag('drag-window', { translationX: 900 });
+  expect((await storedDraft()).trimStartMs).toBe(1000 * waveform.props['aria-valuemax']);
+  expect(screen.getByLabelText(text.secondLater)).toBeDisabled();
+});
+
+test('the preview plays from the start, fades on time, and stops at 30 s or on leaving', async () => {
+  await reachTrimStep();
+  await type(text.seconds, '45');
+  await press('slideshow-next');
+  await press('slideshow-play');
+  const players = jest.mocked(createAudioPlayer).mock.results;
+  expect(players[0].value.seekTo).toHaveBeenCalledWith(45, 0, 0);
+
+  await wait(15_000);
+  const layer = screen.getByTestId('slideshow-layer-1');
+  expect(Math.abs(layer.props.style.opacity - 0.5)).toBeLessThan(0.06);
+  await wait(15_000);
+  expect(players[0].value.release).toHaveBeenCalled();
+
+  await press('slideshow-play');
+  await setAppState('background');
+  expect(players[1].value.release).toHaveBeenCalled();
+});
+
+describe('the draft', () => {
+  test("reopens at its step, even after the app's folder has moved", async () => {
+    await reachTrimStep();
+    await type(text.seconds, '45');
+    fs.renameSync(disk.root, (disk.root += '-updated'));
+    await relaunch('/slideshow');
+    expect(screen.getByTestId('slideshow-window')).toHaveTextContent('0:45 – 1:15');
+    expect(isShown('slideshow-problem')).toBe(false);
+  });
+
+  test('is kept when a photo is gone, which is marked', async () => {
+    await pickPhotos(3);
+    const before = await storedDraft();
+    fs.rmSync(await keptFile(before.photoUris[1]));
+    await relaunch('/slideshow');
+    expectProblem('photos-gone');
+    expect(screen.getByLabelText(text.photoGone(2))).toBeTruthy();
+    expect(await storedDraft()).toEqual(before);
+    await pressLabel(text.removePhoto(2));
+    expect(isShown('slideshow-problem')).toBe(false);
+  });
+
+  test('is discarded only after asking, with its files', async () => {
+    await reachVideoStep();
+    await press('slideshow-discard');
+    expect(filesIn('documents')).toHaveLength(2);
+    await press('confirm');
+    expect(await storedDraft()).toMatchObject({ step: 'photos', photoUris: [], audioUri: null });
+    expect(filesIn('documents')).toEqual([]);
+  });
+
+  test('from a newer version is left untouched, with its files', async () => {
+    await pickPhotos(2);
+    await AsyncStorage.setItem(DRAFT_KEY, '{"format":99}');
+    await relaunch('/slideshow');
+    expect(isShown('storage-notice')).toBe(true);
+    await pickPhotos(1);
+    expect(await AsyncStorage.getItem(DRAFT_KEY)).toBe('{"format":99}');
+    expect(filesIn('documents')).toHaveLength(3);
+  });
+
+  test('is not started afresh while storage cannot be read', async () => {
+    await pickPhotos(2);
+    jest.mocked(AsyncStorage.multiGet).mockRejectedValue(new Error('busy'));
+    await relaunch('/slideshow');
+    expect(isShown('slideshow-add-photos')).toBe(false);
+    healStorage();
+    fireEvent.press(screen.getAllByLabelText(commonText.retry).at(-1)!);
+    await wait();
+    expect(isShown('slideshow-photo-2')).toBe(true);
+  });
+
+  test('loses no file to a change that could not be saved', async () => {
+    await pickPhotos(2);
+    jest.mocked(AsyncStorage.multiSet).mockRejectedValue(new Error('full'));
+    await pressLabel(text.removePhoto(1));
+    expect(isShown('storage-notice')).toBe(true);
+    expect(filesIn('documents')).toHaveLength(2);
+  });
+});
