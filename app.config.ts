@@ -6,8 +6,10 @@ import type { ExpoConfig } from 'expo/config';
 import { APP_ID } from './lib/device/app-id';
 import { appName } from './lib/tamil/common';
 import { placeText } from './lib/tamil/places';
+import { slideshowText } from './lib/tamil/slideshow';
 import { palettes } from './lib/theme/palette';
 import { version } from './package.json';
+import { withNoDraftBackup } from './plugins/with-no-draft-backup';
 import { withNoPush } from './plugins/with-no-push';
 import { withReminderReceiver } from './plugins/with-reminder-receiver';
 
@@ -68,9 +70,30 @@ const config: ExpoConfig = {
         motionUsagePermission: false,
       },
     ],
+    // Reading Photos is never asked for, but the App Store wants a reason from any app that links it.
+    [
+      'expo-image-picker',
+      {
+        photosPermission: slideshowText.pickPrompt,
+        cameraPermission: false,
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-media-library',
+      {
+        photosPermission: slideshowText.pickPrompt,
+        savePhotosPermission: slideshowText.savePrompt,
+        granularPermissions: [],
+      },
+    ],
+    [
+      'expo-audio',
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
     // Without scenes, an app built with Xcode 27 crashes at launch.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
   ],
 };
 
-export default withReminderReceiver(withNoPush(config));
+export default withNoDraftBackup(withReminderReceiver(withNoPush(config)));

@@ -81,3 +81,7 @@ test('R38 there is no push entitlement, Firebase file or USE_EXACT_ALARM', () =>
   expect(manifest()).not.toContain('USE_EXACT_ALARM');
   expect(permissions(false)).toContain('SCHEDULE_EXACT_ALARM');
 });
+
+test('the iOS app keeps slideshow drafts out of backups', () => {
+  expect(iosFile(/AppDelegate\.swift$/)).toMatch(/"slideshow".*isExcludedFromBackup = true/s);
+});
