@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
 import { Card, CardBody } from '@/components/ui/Card';
 import { Field } from '@/components/ui/Field';
 import { Notice } from '@/components/ui/Notice';
@@ -16,6 +15,7 @@ import { readTypedStart, type TypedStart } from '@/lib/slideshow/typed-start';
 import { useAppDispatch, useAppSelector } from '@/lib/store/hooks';
 import { formatTrackTime, slideshowText } from '@/lib/tamil/slideshow';
 
+import { PlayButton } from './PlayButton';
 import { ProblemNotice } from './ProblemNotice';
 import { StepButtons } from './StepButtons';
 import { usePlayback } from './use-playback';
@@ -86,13 +86,7 @@ export function TrimStep({ track }: { track: Track }): ReactElement {
               </Field>
             </>
           )}
-          <Button
-            testID="slideshow-play"
-            variant="outline"
-            icon={playback.track ? 'stop' : 'play'}
-            label={playback.track ? slideshowText.stop : slideshowText.listen}
-            onPress={() => playback.toggle(track)}
-          />
+          <PlayButton playback={playback} track={track} label={slideshowText.listen} />
         </CardBody>
       </Card>
       <ProblemNotice />

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { Button } from '@/components/ui/Button';
 import { Card, CardBody } from '@/components/ui/Card';
 import type { Track } from '@/lib/slideshow/draft';
 import { selectDraft } from '@/lib/slideshow/draft-store';
@@ -9,6 +8,7 @@ import { slideshowText } from '@/lib/tamil/slideshow';
 
 import { ExportActions } from './ExportActions';
 import { ExportProgress } from './ExportProgress';
+import { PlayButton } from './PlayButton';
 import { ProblemNotice } from './ProblemNotice';
 import { SlidePreview } from './SlidePreview';
 import { StepButtons } from './StepButtons';
@@ -23,13 +23,7 @@ export function VideoStep({ track }: { track: Track }): ReactElement {
     <Card>
       <CardBody>
         <SlidePreview startedAt={playback.heardAt} />
-        <Button
-          testID="slideshow-play"
-          variant="outline"
-          icon={playback.track ? 'stop' : 'play'}
-          label={playback.track ? slideshowText.stop : slideshowText.watch}
-          onPress={() => playback.toggle(track)}
-        />
+        <PlayButton playback={playback} track={track} label={slideshowText.watch} />
       </CardBody>
     </Card>
   );

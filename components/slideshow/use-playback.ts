@@ -11,7 +11,7 @@ import { soundWindow, VIDEO } from '@/lib/slideshow/timeline';
 import { useAppDispatch, useAppSelector } from '@/lib/store/hooks';
 import { slideshowChanged } from '@/lib/store/slideshow';
 
-type Playback = {
+export type Playback = {
   /** The track that is playing, or about to. */
   track: Track | null;
   /** The instant at which it was first heard. */
