@@ -12,11 +12,12 @@ export type ExportJob = {
 
 const BITRATE = `-b:v ${VIDEO.bitrate} -g ${2 * VIDEO.fps}`;
 
-const ENCODERS = {
+export const ENCODERS = {
   h264_videotoolbox: { pixels: 'yuv420p', options: `${BITRATE} -allow_sw 1` },
   // Some Android encoders reject yuv420p.
   h264_mediacodec: { pixels: 'nv12', options: BITRATE },
-  libx264: { pixels: 'yuv420p', options: '-preset veryfast -crf 20' },
+  // Like a phone's encoder it queues no frames, so its memory does not grow with the core count.
+  libx264: { pixels: 'yuv420p', options: '-preset veryfast -tune zerolatency -threads 4 -crf 20' },
 };
 
 export type Encoder = keyof typeof ENCODERS;
