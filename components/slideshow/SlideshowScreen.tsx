@@ -1,4 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { Page } from '@/components/shell/Page';
 import { Notice } from '@/components/ui/Notice';
@@ -35,16 +36,18 @@ export function SlideshowScreen(): ReactElement {
   const track = chosenTrack(draft);
   const obstacle = studio.obstacle();
   return (
-    // The key brings each step in scrolled to its top.
-    <Page key={step} title={slideshowText.title}>
-      <StepHeading step={step} />
-      {step === 'photos' && obstacle && (
-        <Notice kind="warning" message={slideshowText.problems[obstacle]} />
-      )}
-      {step === 'photos' && <PhotosStep />}
-      {(step === 'song' || (step !== 'photos' && !track)) && <SongStep />}
-      {step === 'trim' && track && <TrimStep track={track} />}
-      {step === 'video' && track && <VideoStep track={track} />}
-    </Page>
+    // Phones need this root for the drags. Its key brings each step in scrolled to its top.
+    <GestureHandlerRootView key={step}>
+      <Page title={slideshowText.title}>
+        <StepHeading step={step} />
+        {step === 'photos' && obstacle && (
+          <Notice kind="warning" message={slideshowText.problems[obstacle]} />
+        )}
+        {step === 'photos' && <PhotosStep />}
+        {(step === 'song' || (step !== 'photos' && !track)) && <SongStep />}
+        {step === 'trim' && track && <TrimStep track={track} />}
+        {step === 'video' && track && <VideoStep track={track} />}
+      </Page>
+    </GestureHandlerRootView>
   );
 }
