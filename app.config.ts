@@ -12,6 +12,7 @@ import { version } from './package.json';
 import { withNoDraftBackup } from './plugins/with-no-draft-backup';
 import { withNoPush } from './plugins/with-no-push';
 import { withReminderReceiver } from './plugins/with-reminder-receiver';
+import { withRoomyStorage } from './plugins/with-roomy-storage';
 
 const { page, hero } = palettes.light;
 
@@ -96,4 +97,6 @@ const config: ExpoConfig = {
   ],
 };
 
-export default withNoDraftBackup(withReminderReceiver(withNoPush(config)));
+const OWN_PLUGINS = [withNoPush, withReminderReceiver, withNoDraftBackup, withRoomyStorage];
+
+export default OWN_PLUGINS.reduce((changed, plugin) => plugin(changed), config);

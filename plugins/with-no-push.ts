@@ -19,7 +19,7 @@ const withIdleFirebase: ConfigPlugin = (config) =>
     return mod;
   });
 
-/** expo-notifications prepares for push unasked; the reminder is local. List this first, so it runs last. */
+/** expo-notifications prepares for push unasked; the reminder is local. */
 export const withNoPush: ConfigPlugin = (config) =>
   withEntitlementsPlist(withIdleFirebase(config), (mod) => {
     delete mod.modResults['aps-environment'];

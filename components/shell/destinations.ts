@@ -8,6 +8,7 @@ const to = (href: string, label: string, icon: IconName): Destination => ({ href
 const profiles = to('/profiles', screenNames.profiles, 'grid-outline');
 const porutham = to('/porutham', screenNames.porutham, 'heart-outline');
 const names = to('/names', screenNames.names, 'happy-outline');
+const slideshow = to('/slideshow', screenNames.slideshow, 'film-outline');
 
 export const TABS = [
   to('/', screenNames.home, 'home-outline'),
@@ -17,12 +18,13 @@ export const TABS = [
   to('/more', screenNames.more, 'ellipsis-horizontal-circle-outline'),
 ];
 
-export const HOME_TILES = [profiles, porutham, names];
+export const HOME_TILES = [profiles, porutham, names, slideshow];
 
 export const FEATURE_DESTINATIONS = [
   to('/festivals', screenNames.festivals, 'flame-outline'),
   porutham,
   names,
+  slideshow,
 ];
 
 export const APP_DESTINATIONS = [

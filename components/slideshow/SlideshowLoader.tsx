@@ -1,24 +1,17 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
+import { useLazyModule } from '@/components/ui/use-lazy-module';
 import { slideshowText } from '@/lib/tamil/slideshow';
 
 import { WaitingPage } from './WaitingPage';
 
-type ScreenModule = typeof import('./SlideshowScreen');
+const loadScreen = (): Promise<typeof import('./SlideshowScreen')> => import('./SlideshowScreen');
 
 /** The maker and its media libraries load on the first visit, and not with the app. */
 export function SlideshowLoader(): ReactElement {
-  const [loaded, setLoaded] = useState<ScreenModule | 'loading' | 'failed'>('loading');
-  useEffect(() => {
-    if (loaded === 'loading')
-      import('./SlideshowScreen').then(setLoaded, () => setLoaded('failed'));
-  }, [loaded]);
-
+  const { loaded, retry } = useLazyModule(loadScreen);
   if (typeof loaded === 'object') return <loaded.SlideshowScreen />;
   return (
-    <WaitingPage
-      failure={loaded === 'failed' ? slideshowText.openFailed : null}
-      onRetry={() => setLoaded('loading')}
-    />
+    <WaitingPage failure={loaded === 'failed' ? slideshowText.openFailed : null} onRetry={retry} />
   );
 }

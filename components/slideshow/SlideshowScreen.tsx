@@ -7,6 +7,7 @@ import { openDraft } from '@/lib/slideshow/draft-store';
 import { chosenTrack } from '@/lib/slideshow/songs';
 import { studio } from '@/lib/slideshow/studio';
 import { useAppDispatch, useAppSelector } from '@/lib/store/hooks';
+import { screenNames } from '@/lib/tamil/navigation';
 import { slideshowText } from '@/lib/tamil/slideshow';
 import { storageText } from '@/lib/tamil/storage';
 
@@ -38,7 +39,7 @@ export function SlideshowScreen(): ReactElement {
   return (
     // Phones need this root for the drags. Its key brings each step in scrolled to its top.
     <GestureHandlerRootView key={step}>
-      <Page title={slideshowText.title}>
+      <Page title={screenNames.slideshow}>
         <StepHeading step={step} />
         {step === 'photos' && obstacle && (
           <Notice kind="warning" message={slideshowText.problems[obstacle]} />

@@ -5,13 +5,13 @@ import { Busy } from '@/components/ui/Busy';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { commonText } from '@/lib/tamil/common';
-import { slideshowText } from '@/lib/tamil/slideshow';
+import { screenNames } from '@/lib/tamil/navigation';
 
 type Props = { failure: string | null; onRetry: () => void };
 
 export function WaitingPage({ failure, onRetry }: Props): ReactElement {
   return (
-    <Page title={slideshowText.title}>
+    <Page title={screenNames.slideshow}>
       {failure === null ? (
         <Busy />
       ) : (

@@ -6,6 +6,7 @@ export const screenNames = {
   profiles: 'ஜாதகம்',
   porutham: 'திருமணப் பொருத்தம்',
   names: 'பெயர் எழுத்துகள்',
+  slideshow: 'வாழ்த்துக் காணொளி',
   more: 'மேலும்',
   reminder: 'தினசரி நினைவூட்டல்',
   settings: 'அமைப்புகள்',

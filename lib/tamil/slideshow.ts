@@ -48,7 +48,6 @@ const problems: Record<ProblemKind, string> = {
 };
 
 export const slideshowText = {
-  title: 'வாழ்த்துக் காணொளி',
   openFailed: 'இந்தப் பக்கத்தைத் திறக்க முடியவில்லை. இணைய இணைப்பைச் சரிபாருங்கள்.',
   steps,
   problems,

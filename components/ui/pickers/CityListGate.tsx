@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { commonText } from '@/lib/tamil/common';
 import { placeText } from '@/lib/tamil/places';
@@ -6,8 +6,11 @@ import { placeText } from '@/lib/tamil/places';
 import { Busy } from '../Busy';
 import { Button } from '../Button';
 import { Notice } from '../Notice';
+import { useLazyModule } from '../use-lazy-module';
 
 export type CityList = typeof import('@/lib/places');
+
+const loadCities = (): Promise<CityList> => import('@/lib/places');
 
 /** The list is large, so it loads when a search opens, never with the app. */
 export function CityListGate({
@@ -15,16 +18,13 @@ export function CityListGate({
 }: {
   children: (cities: CityList) => ReactElement;
 }): ReactElement {
-  const [cities, setCities] = useState<CityList | 'loading' | 'failed'>('loading');
-  useEffect(() => {
-    if (cities === 'loading') import('@/lib/places').then(setCities, () => setCities('failed'));
-  }, [cities]);
+  const { loaded: cities, retry } = useLazyModule(loadCities);
 
   if (cities === 'loading') return <Busy />;
   if (cities !== 'failed') return children(cities);
   return (
     <Notice kind="error" message={placeText.listFailed}>
-      <Button label={commonText.retry} onPress={() => setCities('loading')} />
+      <Button label={commonText.retry} onPress={retry} />
     </Notice>
   );
 }
