@@ -4,7 +4,7 @@ import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
 
 import { APP_ID } from './lib/device/app-id';
-import { appName } from './lib/tamil/common';
+import { appName, commonText } from './lib/tamil/common';
 import { placeText } from './lib/tamil/places';
 import { slideshowText } from './lib/tamil/slideshow';
 import { palettes } from './lib/theme/palette';
@@ -44,7 +44,11 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
-    infoPlist: { CFBundleDevelopmentRegion: 'ta', NSLocationDefaultAccuracyReduced: true },
+    infoPlist: {
+      CFBundleDevelopmentRegion: 'ta',
+      NSLocationDefaultAccuracyReduced: true,
+      NSLocalNetworkUsageDescription: commonText.localNetworkPrompt,
+    },
   },
   android: {
     package: APP_ID,

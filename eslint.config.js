@@ -65,7 +65,7 @@ const importRules = (files, ...patterns) => ({
 const UPPER_FLOORS = ['@/app/*', '**/components/*'];
 
 module.exports = defineConfig([
-  { ignores: ['dist/', '.expo/', 'android/', 'ios/', 'test-results/'] },
+  { ignores: ['**/dist/', '**/.expo/', 'android/', 'ios/', 'test-results/'] },
   expo,
   {
     files: ['**/*.{ts,tsx}'],

@@ -4,6 +4,11 @@ const { withNativeWind } = require('nativewind/metro');
 const config = getDefaultConfig(__dirname);
 const palanUrl = process.env.EXPO_PUBLIC_PALAN_URL?.trim() ?? '';
 
+// A module is run when it is first used, so a launch pays only for Home.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 // A release has the address written into it, so a cache made with another must not be reused.
 if (process.env.NODE_ENV !== 'development') config.cacheVersion += `:${palanUrl}`;
 

@@ -7,7 +7,6 @@ import {
   colourGap,
   COLOURS,
   coloursAt,
-  makePhoto,
   makeTrack,
   mix,
   probe,
@@ -15,23 +14,13 @@ import {
   secondHeardAt,
 } from '../tests/slideshow/media';
 import { tap } from './support/browser';
+import { pickFiles, samplePhotos, scratch } from './support/slideshow';
 
 test.describe.configure({ timeout: 300_000 });
 
-const scratch = (name: string) => test.info().outputPath(name);
-const photos = (count: number) =>
-  COLOURS.slice(0, count).map((colour, index) =>
-    makePhoto(scratch(`படம் '${index}' 5%.jpg`), colour),
-  );
-
-async function pickFiles(page: Page, button: string, files: string[]) {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, button)]);
-  await chooser.setFiles(files);
-}
-
 async function reachSongStep(page: Page, count: number) {
   await page.goto('/slideshow');
-  await pickFiles(page, text.addPhotos, photos(count));
+  await pickFiles(page, text.addPhotos, samplePhotos(count));
   await expect(page.getByTestId(`slideshow-photo-${count}`)).toBeVisible();
   await tap(page, text.next);
 }
@@ -132,7 +121,7 @@ test('a broken photo or song is refused by its cause', async ({ page }) => {
   const broken = ['broken.jpg', 'broken.mp3'].map(scratch);
   broken.forEach((file) => fs.writeFileSync(file, 'only words'));
   await page.goto('/slideshow');
-  await pickFiles(page, text.addPhotos, [broken[0], ...photos(2)]);
+  await pickFiles(page, text.addPhotos, [broken[0], ...samplePhotos(2)]);
   await expect(page.getByTestId('slideshow-problem')).toContainText('broken.jpg');
   await tap(page, text.next);
   await pickFiles(page, text.addTrack, [broken[1]]);

@@ -1,5 +1,17 @@
+import { cpSync, readdirSync } from 'node:fs';
+import { join } from 'node:path';
+
 import { runExpo } from './run-expo';
 
 // With no address, the web app asks its own origin for palan/.
 const { status } = runExpo(['export', '--platform', 'web'], { EXPO_PUBLIC_PALAN_URL: '' });
-process.exitCode = status ?? 1;
+if (status !== 0) process.exit(1);
+
+// A plain static server knows nothing of routes, so each fixed one gets its own copy of the page.
+const fixedRoutes = readdirSync('app', { recursive: true, encoding: 'utf8' })
+  .filter((file) => file.endsWith('.tsx') && !/[_+[]/.test(file))
+  .map((file) => file.replace(/\(\w+\).|(index)?\.tsx$/g, ''))
+  .filter((route) => route !== '');
+for (const page of ['404.html', ...fixedRoutes.map((route) => join(route, 'index.html'))]) {
+  cpSync('dist/index.html', join('dist', page));
+}

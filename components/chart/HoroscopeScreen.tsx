@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
 
-import { DeleteProfileButton } from '@/components/profiles/DeleteProfileButton';
 import { useRoutedProfile } from '@/components/profiles/use-routed-profile';
 import { MissingScreen } from '@/components/shell/MissingScreen';
 import { Page } from '@/components/shell/Page';
@@ -32,7 +31,6 @@ export function HoroscopeScreen(): ReactElement {
         label={profileText.edit}
         onPress={() => router.navigate(`/profiles/${profile.id}/edit`)}
       />
-      <DeleteProfileButton profile={profile} />
     </Page>
   );
 }

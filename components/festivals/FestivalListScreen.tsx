@@ -1,7 +1,8 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 
 import { MyPlacePicker } from '@/components/panchangam/MyPlacePicker';
 import { ListPage } from '@/components/shell/Page';
+import { Busy } from '@/components/ui/Busy';
 import { Card } from '@/components/ui/Card';
 import { Stepper } from '@/components/ui/Stepper';
 import { Text } from '@/components/ui/Text';
@@ -22,12 +23,17 @@ export function FestivalListScreen(): ReactElement {
   const next = useNextFestival();
   // After the year's last festival, the year that people want is the coming one.
   const [year, setYear] = useState(datePartsOf(next?.date ?? today).year);
-  const festivals = useMemo(() => festivalsIn(year, place), [year, place]);
+  const asked = useMemo(() => ({ year, place }), [year, place]);
+  // A year takes a moment on a cheap phone, so the screen answers first.
+  const shown = useDeferredValue<typeof asked | null>(asked, null);
+  const festivals = useMemo(() => shown && festivalsIn(shown.year, shown.place), [shown]);
 
   return (
     <ListPage
+      keepsScroll
       title={screenNames.festivals}
-      data={festivals}
+      data={shown === asked ? festivals : []}
+      ListEmptyComponent={<Busy />}
       extraData={next}
       renderItem={({ item }) => (
         <Card highlighted={item.date === next?.date}>

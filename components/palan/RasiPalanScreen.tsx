@@ -1,6 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useRef, type ReactElement } from 'react';
+import { useCallback, useDeferredValue, useRef, type ReactElement } from 'react';
 
 import { ReminderRow } from '@/components/reminder/ReminderRow';
 import { ListPage } from '@/components/shell/Page';
@@ -22,7 +22,7 @@ const DRAW_DISTANCE = 6000;
 
 export function RasiPalanScreen(): ReactElement {
   const dispatch = useAppDispatch();
-  const selectedRasi = useAppSelector((state) => state.preferences.selectedRasi);
+  const selectedRasi = useDeferredValue(useAppSelector((state) => state.preferences.selectedRasi));
   const list = useRef<FlashListRef<number>>(null);
   const others = ALL_RASIS.filter((rasi) => rasi !== selectedRasi);
 

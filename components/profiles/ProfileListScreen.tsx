@@ -1,17 +1,21 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { ListPage, Page } from '@/components/shell/Page';
 import { Button } from '@/components/ui/Button';
 import { EmptyBox } from '@/components/ui/EmptyBox';
+import type { Profile } from '@/lib/family/profile';
 import { screenNames } from '@/lib/tamil/navigation';
 import { profileText } from '@/lib/tamil/profiles';
 
+import { DeleteProfileSheet } from './DeleteProfileSheet';
+import { ProfileActions } from './ProfileActions';
 import { ProfileRow } from './ProfileRow';
 import { useProfileSearch } from './use-profile-search';
 
 export function ProfileListScreen(): ReactElement {
   const { profiles, searchBox } = useProfileSearch();
+  const [toDelete, setToDelete] = useState<Profile | null>(null);
   const add = {
     testID: 'add-profile',
     icon: 'add',
@@ -33,19 +37,24 @@ export function ProfileListScreen(): ReactElement {
   }
 
   return (
-    <ListPage
-      isTab
-      title={screenNames.profiles}
-      data={profiles}
-      renderItem={({ item }) => (
-        <ProfileRow profile={item} onPress={() => router.navigate(`/profiles/${item.id}`)} />
-      )}
-      header={
-        <>
-          <Button {...add} label={profileText.add} />
-          {searchBox}
-        </>
-      }
-    />
+    <>
+      <ListPage
+        isTab
+        title={screenNames.profiles}
+        data={profiles}
+        renderItem={({ item }) => (
+          <ProfileRow profile={item} onPress={() => router.navigate(`/profiles/${item.id}`)}>
+            <ProfileActions profile={item} onDelete={() => setToDelete(item)} />
+          </ProfileRow>
+        )}
+        header={
+          <>
+            <Button {...add} label={profileText.add} />
+            {searchBox}
+          </>
+        }
+      />
+      {toDelete && <DeleteProfileSheet profile={toDelete} onClose={() => setToDelete(null)} />}
+    </>
   );
 }

@@ -1,13 +1,13 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 
 import { ActionRow } from '@/components/ui/ActionRow';
 import { Card } from '@/components/ui/Card';
 import type { Profile } from '@/lib/family/profile';
 import { profileText } from '@/lib/tamil/profiles';
 
-type Props = { profile: Profile; onPress: () => void };
+type Props = PropsWithChildren<{ profile: Profile; onPress: () => void }>;
 
-export function ProfileRow({ profile, onPress }: Props): ReactElement {
+export function ProfileRow({ profile, onPress, children }: Props): ReactElement {
   const { name, gender, birthLocal, timeKnown, place } = profile;
   return (
     <Card>
@@ -18,6 +18,7 @@ export function ProfileRow({ profile, onPress }: Props): ReactElement {
         detail={`${profileText.birth(birthLocal, timeKnown)}\n${profileText.genders[gender]} · ${place.nameTa}`}
         onPress={onPress}
       />
+      {children}
     </Card>
   );
 }

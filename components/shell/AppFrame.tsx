@@ -12,15 +12,12 @@ import { palettes } from '@/lib/theme/palette';
 import { openTab } from './open-tab';
 import { TabPill } from './TabPill';
 import { useAppLifecycle } from './use-app-lifecycle';
-import { useBundledFonts } from './use-bundled-fonts';
 
 void SplashScreen.preventAutoHideAsync();
 
 /** The splash stays until the fonts and the stored choices are in, so nothing flashes or jumps. */
 export function AppFrame(): ReactElement | null {
-  const hasFonts = useBundledFonts();
-  const isLoaded = useAppLifecycle();
-  const isReady = hasFonts && isLoaded;
+  const isReady = useAppLifecycle();
   const theme = useAppSelector((state) => state.preferences.theme);
   const { left, right } = useSafeAreaInsets();
 

@@ -2,6 +2,8 @@ import { useIsFocused } from 'expo-router';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 
+import { AfterFirstPaint } from '@/components/ui/AfterFirstPaint';
+import { Busy } from '@/components/ui/Busy';
 import { CardList, type CardListProps } from '@/components/ui/CardList';
 
 import { StorageNotice } from './StorageNotice';
@@ -12,15 +14,23 @@ type PageProps = PropsWithChildren<TitleBarProps>;
 // The bottom clears the part of the tab pill that floats over the page.
 const CONTENT_PADDING = { padding: 16, paddingBottom: 48 };
 
-const LONG_LIST = 30;
+/** A browser would go on laying out a covered tab, and tabbing through it. Phones detach it. */
+function useIsCoveredOnWeb(): boolean {
+  return !useIsFocused() && Platform.OS === 'web';
+}
 
 function PageFrame({ children, ...titleBar }: PageProps): ReactElement {
+  const display = useIsCoveredOnWeb() ? 'none' : 'flex';
+  // A tap is answered at once by the title and a spinner. Home has the splash for that.
+  const isHome = titleBar.title === undefined;
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+    <KeyboardAvoidingView behavior="padding" style={{ flex: 1, display }}>
       <TitleBar {...titleBar} />
       <View role="main" className="w-full max-w-[720px] flex-1 self-center">
         <StorageNotice />
-        {children}
+        {isHome
+          ? children
+          : children && <AfterFirstPaint meanwhile={<Busy />}>{children}</AfterFirstPaint>}
       </View>
     </KeyboardAvoidingView>
   );
@@ -41,15 +51,21 @@ export function Page({ children, ...titleBar }: PageProps): ReactElement {
   );
 }
 
+type ListPageProps<Item> = TitleBarProps &
+  CardListProps<Item> & {
+    /** For a short list whose reader comes back to the same spot. */
+    keepsScroll?: boolean;
+  };
+
 /** A screen that is one list of cards. */
 export function ListPage<Item>({
   title,
   isTab,
+  keepsScroll,
   ...list
-}: TitleBarProps & CardListProps<Item>): ReactElement {
-  const isFocused = useIsFocused();
-  // In a browser a covered screen has no size, so every row would seem to fit and be drawn.
-  const mustRest = Platform.OS === 'web' && !isFocused && (list.data?.length ?? 0) > LONG_LIST;
+}: ListPageProps<Item>): ReactElement {
+  // A covered list has no size, so every row would seem to fit and be drawn.
+  const mustRest = useIsCoveredOnWeb() && !keepsScroll;
   return (
     <PageFrame title={title} isTab={isTab}>
       {!mustRest && <CardList contentContainerStyle={CONTENT_PADDING} {...list} />}

@@ -6,13 +6,15 @@ import { registerBackgroundFetch } from '@/lib/palan/background-fetch';
 import { useAppDispatch } from '@/lib/store/hooks';
 import { appLaunched, appResumed, minutePassed } from '@/lib/store/lifecycle';
 
-/** Tells the store of the launch, each return to the front and each minute. True once storage is read. */
+import { fontsSettled } from './bundled-fonts';
+
+/** Tells the store of the launch, each return to the front and each minute. True once storage and fonts are read. */
 export function useAppLifecycle(): boolean {
   const dispatch = useAppDispatch();
   const [isLoaded, setIsLoaded] = useState(false);
 
   useEffect(() => {
-    void dispatch(appLaunched()).then(() => setIsLoaded(true));
+    void Promise.all([dispatch(appLaunched()), fontsSettled]).then(() => setIsLoaded(true));
     void registerBackgroundFetch();
     const stopTicking = onEveryMinute(() => dispatch(minutePassed()));
     const subscription = AppState.addEventListener('change', (state) => {

@@ -1,6 +1,8 @@
 import { useDeferredValue, type PropsWithChildren, type ReactNode } from 'react';
 
-/** Lets what is above it reach the screen before its children are worked out. */
-export function AfterFirstPaint({ children }: PropsWithChildren): ReactNode {
-  return useDeferredValue(true, false) ? children : null;
+type Props = PropsWithChildren<{ meanwhile?: ReactNode }>;
+
+/** Lets what is around it reach the screen first; its children are then drawn in slices that block no touch. */
+export function AfterFirstPaint({ meanwhile = null, children }: Props): ReactNode {
+  return useDeferredValue(true, false) ? children : meanwhile;
 }

@@ -11,6 +11,7 @@ const VARIANTS = {
   main: { box: 'border-saffron bg-saffron', colour: 'on-saffron' },
   confirm: { box: 'border-accent bg-accent', colour: 'on-accent' },
   outline: { box: 'border-outline bg-card', colour: 'accent' },
+  plain: { box: 'border-transparent', colour: 'accent' },
   danger: { box: 'border-danger bg-card', colour: 'danger' },
 } satisfies Record<string, { box: string; colour: ColourName }>;
 

@@ -3,12 +3,15 @@ import type { ReactElement } from 'react';
 import { commonText } from '@/lib/tamil/common';
 
 import { Button } from './Button';
+import { Notice } from './Notice';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 
 type Props = {
   title: string;
   message: string;
+  /** Why the last try failed. */
+  error?: string;
   confirmLabel: string;
   onConfirm: () => void;
   onCancel: () => void;
@@ -19,6 +22,7 @@ export function ConfirmSheet(props: Props): ReactElement {
   return (
     <Sheet title={props.title} onClose={props.onCancel}>
       <Text>{props.message}</Text>
+      {props.error !== undefined && <Notice kind="error" message={props.error} />}
       <Button
         testID="confirm"
         variant="danger"

@@ -5,6 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { commonText } from '@/lib/tamil/common';
 
+import { AfterFirstPaint } from './AfterFirstPaint';
+import { Busy } from './Busy';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { ThemeScope } from './ThemeScope';
@@ -55,7 +57,7 @@ export function Sheet({
               </View>
               {holdsList ? (
                 <View className="flex-1" style={padding}>
-                  {children}
+                  <AfterFirstPaint meanwhile={<Busy />}>{children}</AfterFirstPaint>
                 </View>
               ) : (
                 <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={padding}>

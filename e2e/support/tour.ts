@@ -1,7 +1,9 @@
 import { expect, type Page } from '@playwright/test';
 
+import { slideshowText } from '../../lib/tamil/slideshow';
 import { recordNotifications, tap } from './browser';
 import { addProfile, ARUN, choose, fillBirthForm, MEENA, runPorutham, shown } from './profiles';
+import { pickFiles, samplePhotos } from './slideshow';
 
 /** Uses every screen as a person would, and calls `look` at each thing worth seeing. */
 export async function tourTheApp(page: Page, look: (name: string) => Promise<void>) {
@@ -51,11 +53,11 @@ export async function tourTheApp(page: Page, look: (name: string) => Promise<voi
   await page.getByTestId('save-profile').click();
   await expect(page.getByTestId('rasi-square')).toBeVisible();
   await look('chart');
-  await tap(page, 'நீக்குக');
-  await look('delete-sheet');
   await addProfile(page, { ...ARUN, name: 'அ'.repeat(60), time: null });
   await visit('/profiles', 'profile-row');
   await look('profiles');
+  await tap(page, `நீக்குக: ${MEENA.name}`);
+  await look('delete-sheet');
 
   await runPorutham(page, MEENA.name, 'அஅ');
   await tap(page, 'முடிவைச் சேமிக்க');
@@ -69,6 +71,17 @@ export async function tourTheApp(page: Page, look: (name: string) => Promise<voi
   await choose(page, 'உத்திரட்டாதி');
   await choose(page, '2');
   await look('names');
+
+  await page.goto('/slideshow');
+  await pickFiles(page, slideshowText.addPhotos, samplePhotos(3));
+  await expect(page.getByTestId('slideshow-photo-3')).toBeVisible();
+  await look('slideshow-photos');
+  await tap(page, slideshowText.next);
+  await page.getByRole('radio').first().click();
+  for (const step of ['song', 'trim', 'video']) {
+    if (step !== 'song') await tap(page, slideshowText.next);
+    await look(`slideshow-${step}`);
+  }
 
   await page.goto('/more');
   await expect(page.getByRole('button', { name: 'அமைப்புகள்' })).toBeVisible();

@@ -14,6 +14,8 @@ export const commonText = {
     'அந்தப் பக்கத்தைத் திறக்க முடியவில்லை. கைப்பேசியின் அமைப்புகளில் இந்தச் செயலியைத் தேடித் திறங்கள்.',
   crashTitle: 'எதிர்பாராத பிழை ஏற்பட்டது',
   crashBody: 'நீங்கள் சேமித்த விவரங்கள் அப்படியே உள்ளன. மீண்டும் முயன்று பாருங்கள்.',
+  // Only development builds ask. A release drops this prompt, which it knows by the English name.
+  localNetworkPrompt: 'உங்கள் கணினியுடன் இணைய Expo Dev Launcher-க்கு உள்ளூர் வலையமைப்பு தேவை.',
   missingPage: 'இப்படி ஒரு பக்கம் இல்லை',
 };
 

@@ -85,3 +85,54 @@ test('R38 there is no push entitlement, Firebase file or USE_EXACT_ALARM', () =>
 test('the iOS app keeps slideshow drafts out of backups', () => {
   expect(iosFile(/AppDelegate\.swift$/)).toMatch(/"slideshow".*isExcludedFromBackup = true/s);
 });
+
+test('Android asks for no microphone, camera, precise location or broad media access, and has no backup', () => {
+  expect(permissions(false).sort()).toEqual([
+    'ACCESS_COARSE_LOCATION',
+    'INTERNET',
+    'MODIFY_AUDIO_SETTINGS',
+    'SCHEDULE_EXACT_ALARM',
+    'VIBRATE',
+    'WRITE_EXTERNAL_STORAGE',
+  ]);
+  expect(manifest()).toContain('android:allowBackup="false"');
+});
+
+test('what the libraries’ own manifests add is either blocked or harmless', () => {
+  const added = fs
+    .readdirSync('node_modules')
+    .map((name) => `node_modules/${name}/android/src/main/AndroidManifest.xml`)
+    .filter((file) => fs.existsSync(file))
+    .flatMap((file) => [
+      ...read(file).matchAll(/<uses-permission\s[^>]*?android:name="[\w.]*\.(\w+)"/g),
+    ])
+    .map(([, name]) => name);
+  const known = [...permissions(true), ...permissions(false)];
+  expect([...new Set(added)].filter((name) => !known.includes(name)).sort()).toEqual([
+    'ACCESS_NETWORK_STATE',
+    'POST_NOTIFICATIONS',
+    'RECEIVE_BOOT_COMPLETED',
+  ]);
+});
+
+test('iOS has only the prompts that the app needs, each in Tamil, and no background audio or location', () => {
+  const plist = iosFile(/^[^/]+\/Info\.plist$/);
+  const prompts = [...plist.matchAll(/<key>NS(\w+)UsageDescription<\/key>\s*<string>(.*?)</g)];
+  expect(prompts.map(([, name]) => name).sort()).toEqual([
+    'LocalNetwork',
+    'LocationWhenInUse',
+    'PhotoLibrary',
+    'PhotoLibraryAdd',
+  ]);
+  for (const [, , text] of prompts)
+    expect(text.replace('Expo Dev Launcher', '')).toMatch(/^[^a-z]{20,}$/i);
+  expect(plist).not.toMatch(/<string>(audio|location|remote-notification)</);
+  expect(plist).toMatch(/NSLocationDefaultAccuracyReduced<\/key>\s*<true/);
+  expect(plist).toMatch(/NSAllowsArbitraryLoads<\/key>\s*<false/);
+  // AsyncStorage stays out of iCloud unless this key says otherwise.
+  expect(plist).not.toContain('RCTAsyncStorageExcludeFromBackup');
+});
+
+test('Android’s storage has room for far more than 2,000 profiles', () => {
+  expect(read('android/gradle.properties')).toContain('AsyncStorage_db_size_in_MB=200');
+});

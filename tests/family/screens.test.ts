@@ -117,11 +117,13 @@ describe('with saved profiles', () => {
   });
 
   test('deleting warns of the results, then removes them with the profile', async () => {
-    const { getPathname } = await app.launch('/profiles/profile-1');
-    await app.pressLabel(commonText.delete);
+    await app.launch('/profiles');
+    await app.pressLabel('நீக்குக: உறவினர் 1');
     expect(screen.getByText(/பொருத்த முடிவுகளும் நீக்கப்படும்/)).toBeOnTheScreen();
+    jest.mocked(AsyncStorage.multiRemove).mockRejectedValueOnce(new Error('busy'));
     await app.press('confirm');
-    expect(getPathname()).toBe('/profiles');
+    expect(screen.getByText(profileText.deleteFailed)).toBeOnTheScreen();
+    await app.press('confirm');
     expect(screen.getAllByTestId('profile-row')).toHaveLength(3);
     expect(await storedKeys('profile')).not.toContain('profile/profile-1');
     expect(await storedKeys('porutham')).toEqual([]);

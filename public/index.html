@@ -1,0 +1,25 @@
+<!doctype html>
+<html lang="%LANG_ISO_CODE%">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>%WEB_TITLE%</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>இந்தச் செயலி இயங்க, உலாவியில் ஜாவாஸ்கிரிப்டை அனுமதியுங்கள்.</noscript>
+    <div id="root"></div>
+  </body>
+</html>
