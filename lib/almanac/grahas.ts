@@ -13,7 +13,7 @@ import { MINUTE_MS } from './civil-date';
 import { astroTimeAt, centuriesOf } from './time-scales';
 import { assertAlmanacInstant } from './year-range';
 
-export const GRAHA_ORDER = [
+const GRAHA_ORDER = [
   'sun',
   'moon',
   'mars',

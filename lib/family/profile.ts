@@ -4,7 +4,7 @@ import { ALMANAC_DATES } from '@/lib/input/almanac-dates';
 import { parseTypedDate, typedDateOf } from '@/lib/input/typed-date';
 import { placeSchema, type Place } from '@/lib/places/place';
 
-export const GENDERS = ['female', 'male'] as const;
+const GENDERS = ['female', 'male'] as const;
 
 export type Birth = {
   /** 'YYYY-MM-DDTHH:mm' on the birthplace's clock; noon when the time is unknown. */

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-export const STORAGE_FORMAT = 1;
+const STORAGE_FORMAT = 1;
 
 /** Why a stored value cannot be used. 'unavailable' means that the read itself failed. */
 export type ReadFault = 'damaged' | 'newer' | 'unavailable';
