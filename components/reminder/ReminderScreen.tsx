@@ -27,6 +27,8 @@ export function ReminderScreen(): ReactElement {
   const isOn = useAppSelector(selectReminderToggle);
   const isArmed = useAppSelector(selectReminderArmed);
   const problem = useAppSelector(selectReminderProblem);
+  const isWaiting = useAppSelector((state) => state.reminder.turningOn);
+  const settledText = isOn ? reminderText.isOn : reminderText.isOff;
 
   return (
     <Page title={screenNames.reminder}>
@@ -35,7 +37,7 @@ export function ReminderScreen(): ReactElement {
           <SwitchRow
             testID="reminder-toggle"
             label={reminderText.toggle}
-            detail={isOn ? reminderText.isOn : reminderText.isOff}
+            detail={isWaiting ? reminderText.isWaiting : settledText}
             value={isOn}
             onChange={(on) => dispatch(switchReminder(on))}
           />

@@ -42,6 +42,7 @@ describe.each(SYSTEMS)('permission on %s', (system) => {
       await app.setAppState('inactive');
       await app.setAppState('active');
       expect(toggleIsOn()).toBe(true);
+      expect(screen.getByText(reminderText.isWaiting)).toBeOnTheScreen();
       expect(settingsLink()).toBeNull();
       await app.wait(3000);
       expect(phone.prompts).toHaveLength(1);
