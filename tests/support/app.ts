@@ -48,6 +48,14 @@ export async function storePreferences(preferences: Record<string, unknown>) {
   }
 }
 
+/** Text outside a <Text> is an error on a phone, but Jest and browsers let it pass. */
+function refuseLooseText(nodes: any, parentType = 'the root') {
+  for (const node of [nodes ?? []].flat()) {
+    if (typeof node === 'string') throw new Error(`"${node}" lies loose in ${parentType}`);
+    if (node.type !== 'Text') refuseLooseText(node.children, node.type);
+  }
+}
+
 /** Lets time pass, with whatever the app and the phone would do in it. */
 export async function wait(ms = 0) {
   await act(async () => {
@@ -55,6 +63,7 @@ export async function wait(ms = 0) {
     await phone.ringDueAlarms();
   });
   await act(() => jest.advanceTimersByTimeAsync(0));
+  refuseLooseText(screen.toJSON());
 }
 
 export async function launch(initialUrl = '/') {

@@ -41,7 +41,7 @@ export function PlacePicker({ label, place, onPick, offersLocation = false }: Pr
             {(cities) => (
               <PlaceSearch cities={cities} offersLocation={offersLocation} onPick={pick} />
             )}
-          </CityListGate>{' '}
+          </CityListGate>
         </Sheet>
       )}
     </>
