@@ -30,7 +30,6 @@ export function FestivalListScreen(): ReactElement {
 
   return (
     <ListPage
-      keepsScroll
       title={screenNames.festivals}
       data={shown === asked ? festivals : []}
       ListEmptyComponent={<Busy />}

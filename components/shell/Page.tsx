@@ -51,21 +51,14 @@ export function Page({ children, ...titleBar }: PageProps): ReactElement {
   );
 }
 
-type ListPageProps<Item> = TitleBarProps &
-  CardListProps<Item> & {
-    /** For a short list whose reader comes back to the same spot. */
-    keepsScroll?: boolean;
-  };
-
 /** A screen that is one list of cards. */
 export function ListPage<Item>({
   title,
   isTab,
-  keepsScroll,
   ...list
-}: ListPageProps<Item>): ReactElement {
+}: TitleBarProps & CardListProps<Item>): ReactElement {
   // A covered list has no size, so every row would seem to fit and be drawn.
-  const mustRest = useIsCoveredOnWeb() && !keepsScroll;
+  const mustRest = useIsCoveredOnWeb();
   return (
     <PageFrame title={title} isTab={isTab}>
       {!mustRest && <CardList contentContainerStyle={CONTENT_PADDING} {...list} />}
