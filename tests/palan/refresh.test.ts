@@ -68,7 +68,11 @@ test('an answer that comes after the day has turned does not replace the newer o
   turnDayTo('2027-01-05');
   const late = store.dispatch(refreshPalan());
   turnDayTo('2027-01-06');
-  await Promise.all([store.dispatch(refreshPalan()), late]);
+  const newer = store.dispatch(refreshPalan());
+  server.beforeAnswer = (url) => url.includes('2027-01-05') && newer;
+  await late;
+  expect(server.requests).toHaveLength(2);
+  expect((await palanCache.read()).data?.date).toBe('2027-01-06');
   expect(store.getState().palan).toMatchObject({
     cached: { date: '2027-01-06' },
     fetchingDate: null,

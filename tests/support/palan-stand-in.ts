@@ -24,8 +24,9 @@ type Behaviour = keyof typeof BODIES;
 export const MISBEHAVIOURS = Object.keys(BODIES).slice(1) as Behaviour[];
 
 export async function startPalanStandIn() {
-  const server = createServer((request, response) => {
+  const server = createServer(async (request, response) => {
     standIn.requests.push(request);
+    await standIn.beforeAnswer(request.url!);
     const body = BODIES[standIn.behaviour](request.url!.slice(-15, -5));
     if (body === null) return;
     response.writeHead(standIn.behaviour === 'a 500' ? 500 : 200);
@@ -36,6 +37,7 @@ export async function startPalanStandIn() {
   const standIn = {
     behaviour: 'healthy' as Behaviour,
     requests: [] as IncomingMessage[],
+    beforeAnswer: (_url: string): unknown => undefined,
     url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
     stop: () => server.close().closeAllConnections(),
   };
